@@ -1,0 +1,4 @@
+export * from './match';
+export * from './protocol';
+export * from './scoring';
+export * from './statistics';
