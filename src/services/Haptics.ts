@@ -1,0 +1,5 @@
+import type {HapticCue} from '@wristpoint/domain';
+
+export interface Haptics {
+  playCue(cue: HapticCue): void;
+}

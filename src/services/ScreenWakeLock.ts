@@ -1,0 +1,3 @@
+export interface ScreenWakeLock {
+  setKeepScreenOn(isEnabled: boolean): void;
+}

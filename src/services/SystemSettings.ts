@@ -1,0 +1,3 @@
+export interface SystemSettings {
+  openBluetoothSettings(): Promise<void>;
+}
