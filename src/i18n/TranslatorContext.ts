@@ -1,0 +1,8 @@
+import {createContext, useContext} from 'react';
+import {createTranslator, type Translator} from './translator';
+
+export const TranslatorContext = createContext(createTranslator('en'));
+
+export function useTranslator(): Translator {
+  return useContext(TranslatorContext);
+}

@@ -1,0 +1,3 @@
+import type {bigScore as english} from '../en/bigScore';
+
+export const bigScore: typeof english = {};

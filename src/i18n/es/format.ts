@@ -1,0 +1,3 @@
+import type {format as english} from '../en/format';
+
+export const format: typeof english = {};

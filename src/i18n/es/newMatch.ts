@@ -1,0 +1,3 @@
+import type {newMatch as english} from '../en/newMatch';
+
+export const newMatch: typeof english = {};

@@ -1,0 +1,3 @@
+import type {score as english} from '../en/score';
+
+export const score: typeof english = {};
