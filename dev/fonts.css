@@ -1,0 +1,29 @@
+@font-face {
+  font-family: 'Nunito-SemiBold';
+  src: url('../src/assets/fonts/Nunito-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: 'Nunito-Bold';
+  src: url('../src/assets/fonts/Nunito-Bold.ttf');
+}
+
+@font-face {
+  font-family: 'Nunito-ExtraBold';
+  src: url('../src/assets/fonts/Nunito-ExtraBold.ttf');
+}
+
+@font-face {
+  font-family: 'Nunito-Black';
+  src: url('../src/assets/fonts/Nunito-Black.ttf');
+}
+
+@font-face {
+  font-family: 'Nunito-BlackItalic';
+  src: url('../src/assets/fonts/Nunito-BlackItalic.ttf');
+}
+
+@font-face {
+  font-family: 'MaterialDesignIcons';
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
