@@ -1,0 +1,81 @@
+import {type ReactElement, type ReactNode, useContext, useState} from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  type StyleProp,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {sizes} from '../../theme';
+import {SnackbarInset} from '../Snackbar';
+import {Glow} from './Glow';
+import {ScreenFocusContext} from './ScreenFocusContext';
+import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
+import {styles} from './styles';
+
+export {ScreenFocusContext};
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** Set to false when the body is a virtualized list or must fill the screen. */
+  isScrollable?: boolean;
+  /** Overrides the padding and gap of the body. */
+  contentStyle?: StyleProp<ViewStyle>;
+  /** Stays below the body and above the keyboard. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Screen({
+  isScrollable = true,
+  contentStyle,
+  footer,
+  children,
+  ...headerProps
+}: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isFocused = useContext(ScreenFocusContext);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const {isTab} = headerProps;
+
+  const snackbarInset =
+    (isTab ? sizes.tabBar : 0) + (footer ? footerHeight : 0);
+  const safeAreaPadding = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: isTab ? 0 : insets.bottom,
+  };
+
+  return (
+    <View style={[styles.screen, safeAreaPadding]}>
+      <Glow />
+      {/* An edge-to-edge window is not resized for the keyboard. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+        <ScreenHeader {...headerProps} />
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.fill}
+            contentContainerStyle={[styles.content, contentStyle]}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, styles.content, contentStyle]}>
+            {children}
+          </View>
+        )}
+        {footer ? (
+          <View
+            style={styles.footer}
+            onLayout={event =>
+              setFooterHeight(event.nativeEvent.layout.height)
+            }>
+            {footer}
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+      {isFocused && <SnackbarInset bottom={snackbarInset} />}
+    </View>
+  );
+}

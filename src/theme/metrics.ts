@@ -1,0 +1,12 @@
+export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32} as const;
+
+export const radii = {sm: 8, md: 12, lg: 18, xl: 24, pill: 999} as const;
+
+export const sizes = {
+  touchTarget: 48,
+  button: 52,
+  header: 64,
+  tabBar: 68,
+  /** Limits the line length on tablets and in landscape. */
+  maxContentWidth: 640,
+} as const;
