@@ -8,4 +8,4 @@ export const shadows = {
 
 export const opacities = {pressed: 0.85, dimmed: 0.6, disabled: 0.4} as const;
 
-export const durationsMs = {score: 150, overlay: 200, pulse: 800} as const;
+export const durationsMs = {score: 150, overlay: 200, pulse: 1400} as const;

@@ -1,3 +1,51 @@
 import type {score as english} from '../en/score';
 
-export const score: typeof english = {};
+export const score: typeof english = {
+  sports: {tennis: 'Tenis', padel: 'Pádel'},
+  defaultSideNames: {A: 'Yo', B: 'Rival'},
+  setNumber: 'Set %{number}',
+  gameTypes: {tiebreak: 'Tie-break', matchTiebreak: 'Súper tie-break'},
+  advantage: 'Ventaja %{name}',
+  keyPoints: {
+    matchPoint: 'Bola de partido',
+    setPoint: 'Bola de set',
+    breakPoint: 'Bola de break',
+    goldenPoint: 'Punto de oro',
+    silverPoint: 'Punto de plata',
+    starPoint: 'Punto estrella',
+  },
+  statuses: {live: 'Directo', lastScore: 'Último dato', final: 'Final'},
+  outcomes: {
+    win: 'Victoria',
+    loss: 'Derrota',
+    draw: 'Empate',
+    unfinished: 'Sin acabar',
+    scored: 'Anotado',
+  },
+  outcomeInitials: {
+    win: 'V',
+    loss: 'D',
+    draw: 'E',
+    unfinished: '–',
+    scored: '•',
+  },
+  earlyEndings: {
+    retired: 'Retirada',
+    time_expired: 'Fin del tiempo',
+    abandoned: 'Suspendido',
+  },
+  thisGame: 'Este juego',
+  pointsWon: 'Puntos ganados',
+  breakPointsWon: 'Bolas de break ganadas',
+  accessibility: {
+    sides: '%{nameA} contra %{nameB}',
+    points: '%{nameA} %{pointsA}, %{nameB} %{pointsB}',
+    advantage: 'Ventaja %{name}',
+    server: 'Al saque: %{name}',
+    doublesServer: 'Al saque: %{name}, jugador %{number}',
+    winner: 'Victoria: %{name}',
+    set: 'Set %{number}: %{A} a %{B}',
+    tiebreak: 'tie-break %{A} a %{B}',
+    comparison: '%{label}: %{A} a %{B}',
+  },
+};

@@ -1,0 +1,59 @@
+import {type Scoreboard, type SideNames, SIDES} from '@wristpoint/domain';
+import type {ReactElement} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+import {formatSideName} from '../../i18n/sideNames';
+import {useTranslator} from '../../i18n/TranslatorContext';
+import {Gradient} from '../Gradient';
+import {Icon} from '../Icon';
+import {ScoreDigits} from '../ScoreDigits';
+import {ServerMarker} from '../ServerMarker';
+import {Text} from '../Text';
+import {formatPanelScore} from './formatPanelScore';
+import {styles} from './styles';
+
+export {formatPanelScore};
+
+const MAX_FONT_SIZE = 96;
+/** At this ratio the widest score, "Ad", fits a panel. */
+const FONT_SIZE_PER_WINDOW_WIDTH = 0.25;
+
+interface SidePanelsProps {
+  names: SideNames;
+  scoreboard: Scoreboard;
+  isDimmed?: boolean;
+}
+
+export function SidePanels({
+  names,
+  scoreboard,
+  isDimmed,
+}: SidePanelsProps): ReactElement {
+  const translator = useTranslator();
+  const {width} = useWindowDimensions();
+  const fontSize = Math.min(MAX_FONT_SIZE, width * FONT_SIZE_PER_WINDOW_WIDTH);
+
+  return (
+    <View style={[styles.panels, isDimmed && styles.dimmed]}>
+      {SIDES.map(side => (
+        <View key={side} style={styles.panel}>
+          <Gradient name={`side${side}`} />
+          <View style={styles.nameRow}>
+            {scoreboard.server === side && (
+              <ServerMarker playerNumber={scoreboard.doublesServerNumber} />
+            )}
+            {scoreboard.winner === side && (
+              <Icon name="trophy" size={18} color="gold" />
+            )}
+            <Text preset="bodyStrong" align="center" style={styles.name}>
+              {formatSideName(names, side, translator)}
+            </Text>
+          </View>
+          <ScoreDigits
+            value={formatPanelScore(scoreboard, side)}
+            fontSize={fontSize}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
