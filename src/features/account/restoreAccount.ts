@@ -1,0 +1,5 @@
+import type {AppThunk} from '../store/storeTypes';
+
+export function restoreAccount(): AppThunk {
+  return async () => {};
+}

@@ -1,0 +1,5 @@
+import type {AppThunk} from '../store/storeTypes';
+
+export function loadPhoneMatch(): AppThunk {
+  return async () => {};
+}

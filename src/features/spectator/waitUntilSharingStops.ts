@@ -1,0 +1,3 @@
+import type {AppStore} from '../store/storeTypes';
+
+export async function waitUntilSharingStops(_store: AppStore): Promise<void> {}

@@ -1,0 +1,29 @@
+import type {
+  Store,
+  ThunkAction,
+  ThunkDispatch,
+  TypedStartListening,
+  UnknownAction,
+} from '@reduxjs/toolkit';
+
+import type {AppContext} from './appContext';
+import type {RootState} from './rootReducer';
+
+export type AppDispatch = ThunkDispatch<RootState, AppContext, UnknownAction>;
+
+export type AppThunk<Result = Promise<void>> = ThunkAction<
+  Result,
+  RootState,
+  AppContext,
+  UnknownAction
+>;
+
+export interface AppStore extends Store<RootState> {
+  dispatch: AppDispatch;
+}
+
+/** What a feature needs to run without React. */
+export interface FeatureContext extends AppContext {
+  store: AppStore;
+  startListening: TypedStartListening<RootState, AppDispatch>;
+}

@@ -1,0 +1,5 @@
+import type {AppThunk} from '../features/store/storeTypes';
+
+export function refreshWidget(): AppThunk {
+  return async () => {};
+}
