@@ -1,0 +1,38 @@
+import type {SpectatorView} from '@wristpoint/domain';
+import {useEffect, useReducer} from 'preact/hooks';
+import {applyMatchEvent, createLiveMatch, type LiveMatch} from './liveMatch';
+import {createMatchTransport} from './matchTransport';
+import {subscribeToMatch} from './subscribeToMatch';
+
+/** After each of these window events, the connection may be dead without an error. */
+const RECONNECT_EVENT_TYPES = ['online', 'offline', 'visibilitychange'];
+
+export function useLiveMatch(initialView: SpectatorView): LiveMatch {
+  const [match, dispatch] = useReducer(
+    applyMatchEvent,
+    createLiveMatch(initialView, Date.now()),
+  );
+
+  useEffect(() => {
+    const transport = createMatchTransport(initialView.code);
+    const subscription = subscribeToMatch(transport, dispatch);
+
+    function reconnectIfVisible(): void {
+      if (!document.hidden) {
+        subscription.reconnect();
+      }
+    }
+
+    for (const type of RECONNECT_EVENT_TYPES) {
+      window.addEventListener(type, reconnectIfVisible);
+    }
+    return () => {
+      for (const type of RECONNECT_EVENT_TYPES) {
+        window.removeEventListener(type, reconnectIfVisible);
+      }
+      subscription.close();
+    };
+  }, [initialView.code]);
+
+  return match;
+}

@@ -1,0 +1,14 @@
+import {useEffect, useState} from 'preact/hooks';
+
+const TICK_INTERVAL_MS = 1000;
+
+export function useNowMs(): number {
+  const [nowMs, setNowMs] = useState(Date.now());
+
+  useEffect(() => {
+    const timer = setInterval(() => setNowMs(Date.now()), TICK_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  return nowMs;
+}
