@@ -1,0 +1,3 @@
+export * from './matchAction';
+export * from './testMatch';
+export * from './testPoints';
