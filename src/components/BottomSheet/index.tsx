@@ -66,6 +66,7 @@ export function BottomSheet({
           />
         </View>
         <ScrollView
+          style={styles.scrollView}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={isList ? styles.listContent : styles.content}>
           {children}

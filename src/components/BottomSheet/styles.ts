@@ -21,6 +21,7 @@ export const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   title: {flex: 1},
+  scrollView: {flexGrow: 0},
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,

@@ -40,7 +40,9 @@ export function ConfirmDialog({
       position="center"
       onClose={onCancel}>
       <View style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView
+          style={styles.scrollView}
+          contentContainerStyle={styles.content}>
           <Text role="heading" preset="headline">
             {title}
           </Text>

@@ -12,6 +12,7 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     boxShadow: shadows.overlay,
   },
+  scrollView: {flexGrow: 0},
   content: {gap: spacing.sm, padding: spacing.xl},
   message: {marginBottom: spacing.md},
 });

@@ -12,6 +12,6 @@ export const styles = StyleSheet.create({
   },
   disabled: {opacity: opacities.disabled},
   texts: {flex: 1},
-  value: {maxWidth: '40%', fontFamily: fonts.bold},
+  value: {maxWidth: '42%', fontFamily: fonts.bold},
   chevron: {marginLeft: -spacing.sm, marginRight: -spacing.xs},
 });

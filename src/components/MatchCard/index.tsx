@@ -17,6 +17,8 @@ import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 import {styles} from './styles';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface MatchCardProps {
   match: MatchSummary;
   onPress: (matchId: string) => void;
@@ -32,7 +34,8 @@ export const MatchCard = memo(function MatchCard({
   const details = joinDetails([
     formatMatchDate(match, 'weekday', translator),
     translator.translate(`score.sports.${match.sport}`),
-    formatMatchEnding(match, translator),
+    formatMatchEnding(match, translator)?.replaceAll(' ', NO_BREAK_SPACE) ??
+      null,
   ]);
   const accessibilityLabel = [
     translator.translate(`score.outcomes.${outcome}`),

@@ -5,6 +5,7 @@ import {formatMatchStage} from '../../i18n/matchStage';
 import {formatScoreboardLabel} from '../../i18n/scoreLabels';
 import {useTranslator} from '../../i18n/TranslatorContext';
 import {Card} from '../Card';
+import {useIsNarrowScreen} from '../hooks/useIsNarrowScreen';
 import {Icon} from '../Icon';
 import {KeyPointTag} from '../KeyPointTag';
 import {ScoreStatusTag} from '../ScoreStatusTag';
@@ -38,6 +39,11 @@ export function ScoreboardCard({
 }: ScoreboardCardProps): ReactElement {
   const translator = useTranslator();
   const isDimmed = isStale && scoreboard.status === 'in_progress';
+  const isNarrowScreen = useIsNarrowScreen();
+  const hasKeyPointTag =
+    !isDimmed && (scoreboard.keyPoint ?? scoreboard.advantageSide) !== null;
+  // A narrow header has no room for both, and wrapping would move the score.
+  const isStageVisible = !(isNarrowScreen && hasKeyPointTag);
   const hasFooter = durationText !== undefined || statusText !== undefined;
 
   return (
@@ -45,12 +51,16 @@ export function ScoreboardCard({
       <View style={styles.wrappingRow}>
         <View style={styles.stage}>
           <ScoreStatusTag status={scoreboard.status} isStale={isStale} />
-          <Text preset="label" color="textSecondary" style={styles.stageText}>
-            {formatMatchStage(sport, scoreboard, translator)}
-          </Text>
+          {isStageVisible && (
+            <Text preset="label" color="textSecondary" style={styles.stageText}>
+              {formatMatchStage(sport, scoreboard, translator)}
+            </Text>
+          )}
         </View>
         {badge ??
-          (!isDimmed && <KeyPointTag names={names} scoreboard={scoreboard} />)}
+          (hasKeyPointTag && (
+            <KeyPointTag names={names} scoreboard={scoreboard} />
+          ))}
       </View>
       <View
         accessible

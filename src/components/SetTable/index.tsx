@@ -10,12 +10,11 @@ import {View} from 'react-native';
 import {formatResultLabel} from '../../i18n/scoreLabels';
 import {formatSideName} from '../../i18n/sideNames';
 import {useTranslator} from '../../i18n/TranslatorContext';
-import type {TextPreset} from '../../theme';
+import {useIsNarrowScreen} from '../hooks/useIsNarrowScreen';
 import {SetScoreCell} from '../SetScoreCell';
 import {Text} from '../Text';
+import {getTableMetrics, type SetTableSize} from './getTableMetrics';
 import {styles} from './styles';
-
-type SetTableSize = 'card' | 'live' | 'detail';
 
 interface SetTableProps {
   names: SideNames;
@@ -29,19 +28,6 @@ interface SetTableProps {
   hasAccessibilityLabel?: boolean;
 }
 
-const METRICS: Record<
-  SetTableSize | 'compact',
-  {namePreset: TextPreset; digitFontSize: number}
-> = {
-  compact: {namePreset: 'labelStrong', digitFontSize: 16},
-  card: {namePreset: 'bodyStrong', digitFontSize: 18},
-  live: {namePreset: 'bodyStrong', digitFontSize: 20},
-  detail: {namePreset: 'title', digitFontSize: 25},
-};
-
-/** With more columns, every size uses the compact metrics to leave room for the names. */
-const MAX_FULL_SIZE_COLUMN_COUNT = 3;
-
 export function SetTable({
   names,
   columns,
@@ -51,8 +37,11 @@ export function SetTable({
   hasAccessibilityLabel = true,
 }: SetTableProps): ReactElement {
   const translator = useTranslator();
-  const {namePreset, digitFontSize} =
-    METRICS[columns.length > MAX_FULL_SIZE_COLUMN_COUNT ? 'compact' : size];
+  const {namePreset, digitFontSize} = getTableMetrics(
+    size,
+    columns.length,
+    useIsNarrowScreen(),
+  );
   const accessibilityLabel = hasAccessibilityLabel
     ? formatResultLabel(names, {setColumns: columns, winner}, translator)
     : undefined;

@@ -3,7 +3,9 @@ import type {ReactElement} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {formatSideName} from '../../i18n/sideNames';
 import {useTranslator} from '../../i18n/TranslatorContext';
+import type {TextPreset} from '../../theme';
 import {Gradient} from '../Gradient';
+import {useIsNarrowScreen} from '../hooks/useIsNarrowScreen';
 import {Icon} from '../Icon';
 import {ScoreDigits} from '../ScoreDigits';
 import {ServerMarker} from '../ServerMarker';
@@ -17,6 +19,9 @@ const MAX_FONT_SIZE = 96;
 /** At this ratio the widest score, "Ad", fits a panel. */
 const FONT_SIZE_PER_WINDOW_WIDTH = 0.25;
 
+/** Longer names wrap, and use a smaller font so that no word is split. */
+const MAX_SINGLE_LINE_NAME_LENGTH = 13;
+
 interface SidePanelsProps {
   names: SideNames;
   scoreboard: Scoreboard;
@@ -29,6 +34,7 @@ export function SidePanels({
   isDimmed,
 }: SidePanelsProps): ReactElement {
   const translator = useTranslator();
+  const namePreset = getNamePreset(names, useIsNarrowScreen());
   const {width} = useWindowDimensions();
   const fontSize = Math.min(MAX_FONT_SIZE, width * FONT_SIZE_PER_WINDOW_WIDTH);
 
@@ -44,7 +50,7 @@ export function SidePanels({
             {scoreboard.winner === side && (
               <Icon name="trophy" size={18} color="gold" />
             )}
-            <Text preset="bodyStrong" align="center" style={styles.name}>
+            <Text preset={namePreset} align="center" style={styles.name}>
               {formatSideName(names, side, translator)}
             </Text>
           </View>
@@ -56,4 +62,15 @@ export function SidePanels({
       ))}
     </View>
   );
+}
+
+function getNamePreset(names: SideNames, isNarrowScreen: boolean): TextPreset {
+  const maxNameLength = Math.max(
+    names.sideAName.length,
+    names.sideBName.length,
+  );
+  if (maxNameLength > MAX_SINGLE_LINE_NAME_LENGTH) {
+    return isNarrowScreen ? 'captionStrong' : 'labelStrong';
+  }
+  return isNarrowScreen ? 'labelStrong' : 'bodyStrong';
 }

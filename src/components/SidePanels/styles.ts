@@ -6,13 +6,13 @@ export const styles = StyleSheet.create({
   dimmed: {opacity: opacities.dimmed},
   panel: {
     flex: 1,
+    justifyContent: 'space-between',
     paddingTop: spacing.md,
     paddingBottom: spacing.sm,
     overflow: 'hidden',
     borderRadius: radii.lg,
   },
   nameRow: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -8,8 +8,8 @@ export const format = {
   bestOf: {
     title: 'Sets',
     '1': {name: '1 set', description: 'One set decides the match.'},
-    '3': {name: 'Best of 3', description: 'The first side to win 2 sets wins.'},
-    '5': {name: 'Best of 5', description: 'The first side to win 3 sets wins.'},
+    '3': {name: 'Best of 3', description: 'First to 2 sets takes the match.'},
+    '5': {name: 'Best of 5', description: 'First to 3 sets takes the match.'},
   },
   deuceMode: {
     title: 'At 40–40',

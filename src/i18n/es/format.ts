@@ -31,8 +31,8 @@ export const format: typeof english = {
       description: 'Una ventaja y después un punto decide el juego.',
     },
     star: {
-      name: 'Punto estrella',
-      shortName: 'Estrella',
+      name: 'Star point',
+      shortName: 'Star',
       description: 'Dos ventajas y después un punto decide el juego.',
     },
   },

@@ -12,7 +12,7 @@ export const score: typeof english = {
     breakPoint: 'Bola de break',
     goldenPoint: 'Punto de oro',
     silverPoint: 'Punto de plata',
-    starPoint: 'Punto estrella',
+    starPoint: 'Star point',
   },
   statuses: {live: 'Directo', lastScore: 'Último dato', final: 'Final'},
   outcomes: {
@@ -31,8 +31,8 @@ export const score: typeof english = {
   },
   earlyEndings: {
     retired: 'Retirada',
-    time_expired: 'Fin del tiempo',
-    abandoned: 'Suspendido',
+    time_expired: 'Sin tiempo',
+    abandoned: 'Abandonado',
   },
   thisGame: 'Este juego',
   pointsWon: 'Puntos ganados',

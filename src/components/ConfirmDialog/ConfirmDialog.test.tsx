@@ -1,0 +1,43 @@
+import {fireEvent, render, screen} from '@testing-library/react-native';
+import {ConfirmDialog} from '.';
+
+function renderDialog(isVisible = true) {
+  const handlers = {onConfirm: jest.fn(), onCancel: jest.fn()};
+  render(
+    <ConfirmDialog
+      isVisible={isVisible}
+      title="Delete this match?"
+      message="It leaves your history."
+      confirmLabel="Delete"
+      {...handlers}
+    />,
+  );
+  return handlers;
+}
+
+describe('ConfirmDialog', () => {
+  it('renders nothing while it is not visible', () => {
+    renderDialog(false);
+
+    expect(screen.queryByText('Delete this match?')).toBeNull();
+  });
+
+  it.each([
+    ['onConfirm', 'Delete'],
+    ['onCancel', 'Cancel'],
+  ])('calls %s for the %s button', (handlerName, name) => {
+    const handlers = renderDialog();
+
+    fireEvent.press(screen.getByRole('button', {name}));
+
+    expect(handlers[handlerName]).toHaveBeenCalledTimes(1);
+  });
+
+  it('cancels on the system Back', () => {
+    const {onCancel} = renderDialog();
+
+    fireEvent(screen.getByText('Delete this match?'), 'requestClose');
+
+    expect(onCancel).toHaveBeenCalledTimes(1);
+  });
+});
