@@ -21,8 +21,8 @@ const transformIgnorePatterns = [
 
 const serverProject = {
   displayName: 'server',
-  testMatch: ['<rootDir>/{domain,backend}/src/**/*.test.{ts,tsx}'],
-  testPathIgnorePatterns: ['\\.postgres\\.test\\.ts$'],
+  testMatch: ['<rootDir>/{domain,backend,dev}/**/*.test.{ts,tsx}'],
+  testPathIgnorePatterns: ['/node_modules/', '\\.postgres\\.test\\.ts$'],
   transform: {
     '\\.(m?js|tsx?)$': [
       'babel-jest',
@@ -43,7 +43,8 @@ const phoneProject = {
   displayName: 'phone',
   preset: '@react-native/jest-preset',
   haste: {defaultPlatform: 'android', platforms: ['android', 'native']},
-  testMatch: ['<rootDir>/{src,dev}/**/*.test.{ts,tsx}'],
+  testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+  setupFilesAfterEnv: ['<rootDir>/src/testing/setUpTimers.ts'],
   transform: {...reactNativePreset.transform, '\\.mjs$': 'babel-jest'},
   transformIgnorePatterns,
 };

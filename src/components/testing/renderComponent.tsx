@@ -2,7 +2,7 @@ import {render} from '@testing-library/react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {SnackbarProvider} from '../Snackbar';
 
-const SAFE_AREA_METRICS = {
+export const SAFE_AREA_METRICS = {
   frame: {x: 0, y: 0, width: 390, height: 844},
   insets: {top: 24, right: 0, bottom: 16, left: 0},
 };
