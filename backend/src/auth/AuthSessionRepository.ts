@@ -1,0 +1,14 @@
+import type {Account} from '../account/AccountRepository';
+
+export interface AuthSession {
+  tokenHash: string;
+  accountId: string;
+  expiresAt: Date;
+}
+
+export interface AuthSessionRepository {
+  insert(session: AuthSession): Promise<void>;
+  /** Returns null for an unknown or expired session. */
+  findAccount(tokenHash: string, now: Date): Promise<Account | null>;
+  delete(tokenHash: string): Promise<void>;
+}

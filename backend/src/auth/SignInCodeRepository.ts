@@ -1,0 +1,15 @@
+export interface SignInCode {
+  email: string;
+  codeHash: string;
+  attemptCount: number;
+  expiresAt: Date;
+}
+
+export interface SignInCodeRepository {
+  /** Replaces any earlier code of the same email. */
+  upsert(code: SignInCode): Promise<void>;
+  /** Increments `attemptCount` atomically, and returns the updated code. */
+  recordAttempt(email: string): Promise<SignInCode | null>;
+  /** Returns true for exactly one of any concurrent calls with the stored `codeHash`. */
+  deleteIfMatching(email: string, codeHash: string): Promise<boolean>;
+}

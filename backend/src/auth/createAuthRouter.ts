@@ -1,0 +1,48 @@
+import {signInCodeRequestSchema, signInRequestSchema} from '@wristpoint/domain';
+import {Router} from 'express';
+import {ApiError} from '../http/ApiError';
+import {getRequestLanguage} from '../http/getRequestLanguage';
+import {validateBody} from '../http/requestBody';
+import type {RateLimits} from '../rate-limit/createRateLimits';
+import {getClientIpKey} from '../rate-limit/getClientIpKey';
+import type {AuthSessionService} from './createAuthSessionService';
+import type {SignInCodeService} from './createSignInCodeService';
+import {getBearerToken} from './getBearerToken';
+
+interface Dependencies {
+  signInCodeService: SignInCodeService;
+  authSessionService: AuthSessionService;
+  rateLimits: RateLimits;
+}
+
+export function createAuthRouter({
+  signInCodeService,
+  authSessionService,
+  rateLimits,
+}: Dependencies): Router {
+  const router = Router();
+
+  router.post('/auth/code', async (request, response) => {
+    const {email} = validateBody(request, signInCodeRequestSchema);
+    await rateLimits.codeRequestsPerIp.consume(getClientIpKey(request));
+    await rateLimits.codeRequestsPerEmail.consume(email);
+    await signInCodeService.sendCode(email, getRequestLanguage(request));
+    response.sendStatus(204);
+  });
+
+  router.post('/auth/verify', async (request, response) => {
+    const {email, code} = validateBody(request, signInRequestSchema);
+    await rateLimits.signInAttemptsPerIp.consume(getClientIpKey(request));
+    if (!(await signInCodeService.redeemCode(email, code))) {
+      throw new ApiError('unauthorized', 'code is wrong or expired');
+    }
+    response.json({token: await authSessionService.issueToken(email)});
+  });
+
+  router.delete('/auth/session', async (request, response) => {
+    await authSessionService.revokeToken(getBearerToken(request));
+    response.sendStatus(204);
+  });
+
+  return router;
+}

@@ -1,0 +1,13 @@
+export interface MailContent {
+  subject: string;
+  text: string;
+  html: string;
+}
+
+export interface Mail extends MailContent {
+  to: string;
+}
+
+export interface Mailer {
+  sendMail(mail: Mail): Promise<void>;
+}

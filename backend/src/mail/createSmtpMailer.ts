@@ -1,0 +1,20 @@
+import {createTransport} from 'nodemailer';
+import type {Mailer} from './Mailer';
+
+/** Shorter than the phone's 10 s request timeout. */
+const SMTP_TIMEOUT_MS = 8000;
+
+export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+  const transport = createTransport({
+    url: smtpUrl,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+
+  return {
+    async sendMail(mail) {
+      await transport.sendMail({...mail, from});
+    },
+  };
+}

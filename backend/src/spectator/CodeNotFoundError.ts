@@ -1,0 +1,7 @@
+import {ApiError} from '../http/ApiError';
+
+export class CodeNotFoundError extends ApiError {
+  constructor() {
+    super('not_found', 'Spectator code is unknown or expired');
+  }
+}

@@ -1,0 +1,36 @@
+import {Router} from 'express';
+import type {SessionLookup} from './createSessionLookup';
+import {createSpectatorView} from './createSpectatorView';
+import type {ViewerRegistry} from './createViewerRegistry';
+import {openEventStream} from './openEventStream';
+
+interface Dependencies {
+  lookUpSession: SessionLookup;
+  viewerRegistry: ViewerRegistry;
+}
+
+/** The routes that spectators call, with no account. */
+export function createViewerRouter({
+  lookUpSession,
+  viewerRegistry,
+}: Dependencies): Router {
+  const router = Router();
+
+  router.get('/spectator/:code', async (request, response) => {
+    const session = await lookUpSession(request);
+    response.json(createSpectatorView(session));
+  });
+
+  router.get('/spectator/:code/events', async (request, response) => {
+    const {code} = await lookUpSession(request);
+    if (response.closed) {
+      // The viewer disconnected during the look-up, so `close` will not fire again.
+      return;
+    }
+    const viewer = await openEventStream(request, response);
+    const unsubscribe = viewerRegistry.subscribe(code, viewer);
+    response.once('close', unsubscribe);
+  });
+
+  return router;
+}
