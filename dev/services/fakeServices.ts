@@ -61,7 +61,7 @@ export function createFakeServices(
     tokenStore: createFakeTokenStore(keyValueStorage),
     viewCapture: {captureView: async () => 'file:///cache/capture.png'},
     wearableClient: createFakeWearableClient(),
-    widgetHost: {async updateWidgets() {}},
+    widgetHost: {async updateWidgets() {}, requestPinWidget: async () => true},
   };
 }
 

@@ -9,4 +9,6 @@ export interface WidgetSize {
 export interface WidgetHost {
   /** Calls `renderWidget` for each widget on the home screen and draws the result. */
   updateWidgets(renderWidget: (size: WidgetSize) => JSX.Element): Promise<void>;
+  /** Shows the launcher's prompt to add the widget. Resolves with false if it has none. */
+  requestPinWidget(): Promise<boolean>;
 }

@@ -1,5 +1,7 @@
 import type {TextStyle, ViewStyle} from 'react-native';
 
+export const SET_CELL_WIDTH_EM = 1.75;
+
 interface CellStyles {
   cell: ViewStyle;
   value: TextStyle;
@@ -8,7 +10,7 @@ interface CellStyles {
 
 export function createStyles(fontSize: number): CellStyles {
   return {
-    cell: {width: fontSize * 1.75, alignItems: 'center'},
+    cell: {width: fontSize * SET_CELL_WIDTH_EM, alignItems: 'center'},
     value: {fontSize, lineHeight: fontSize * 1.35},
     superscript: {
       position: 'absolute',

@@ -26,7 +26,7 @@ export function runSpectatorShareTask(runtime: AppRuntime): Promise<void> {
 /** Never rejects, because React Native keeps a rejected task running until its timeout. */
 async function runHeadlessTask(
   runtime: AppRuntime,
-  task: () => Promise<void>,
+  task: () => Promise<unknown>,
 ): Promise<void> {
   try {
     await runtime.ensureStarted();

@@ -12,3 +12,10 @@ export const sharingSlice = createSlice({
   initialState,
   reducers: {},
 });
+
+export function selectIsMatchShared(
+  _state: unknown,
+  _matchId: string,
+): boolean {
+  return false;
+}

@@ -1,4 +1,4 @@
-import type {ThunkAction, UnknownAction} from '@reduxjs/toolkit';
+import type {ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
 import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
 
 import type {Database} from '../../data/sqlite/database';
@@ -20,14 +20,17 @@ export const databaseApi = createApi({
 
 /** Runs `query` for an endpoint's `queryFn`. A failure is reported and becomes the query's error. */
 export function queryDatabase<Data>(
+  dispatch: ThunkDispatch<unknown, AppContext, UnknownAction>,
   query: (database: Database) => Promise<Data>,
-): ThunkAction<Promise<QueryResult<Data>>, unknown, AppContext, UnknownAction> {
-  return async (_dispatch, _getState, {database, services}) => {
-    try {
-      return {data: await query(database)};
-    } catch (error) {
-      services.crashReporter.reportError(error);
-      return {error: 'database_error'};
-    }
-  };
+): Promise<QueryResult<Data>> {
+  return dispatch<Promise<QueryResult<Data>>>(
+    async (_dispatch, _getState, {database, services}) => {
+      try {
+        return {data: await query(database)};
+      } catch (error) {
+        services.crashReporter.reportError(error);
+        return {error: 'database_error'};
+      }
+    },
+  );
 }

@@ -10,10 +10,11 @@ import {importWatchDataItems} from './importWatchData';
 import {
   connectionStateLoaded,
   selectIsDataLayerAvailable,
+  type WatchConnectionState,
 } from './watchSyncSlice';
 
 /** Reads the connection state, imports what the watch has written, and sends it the settings. */
-export function syncWithWatch(): AppThunk {
+export function syncWithWatch(): AppThunk<Promise<WatchConnectionState>> {
   return async (dispatch, getState, {services}) => {
     const connectionState = await services.wearableClient.getConnectionState();
     dispatch(connectionStateLoaded(connectionState));
@@ -21,6 +22,7 @@ export function syncWithWatch(): AppThunk {
       await dispatch(importWatchDataItems());
       await dispatch(sendWatchSettings());
     }
+    return connectionState;
   };
 }
 

@@ -3,6 +3,8 @@ import type {RejectionReason} from '@wristpoint/domain';
 
 import type {WatchConnectionState} from '../../services/WearableClient';
 
+export type {WatchConnectionState};
+
 export interface WatchSyncState {
   /** Null until the Data Layer has answered. */
   connectionState: WatchConnectionState | null;
@@ -28,6 +30,8 @@ export const watchSyncSlice = createSlice({
   },
   selectors: {
     selectConnectionState: state => state.connectionState,
+    selectIsWatchUnreachable: state =>
+      state.connectionState !== null && state.connectionState !== 'connected',
     /** Every other Data Layer call rejects on a phone without the Wear API. */
     selectIsDataLayerAvailable: state =>
       state.connectionState !== null &&
@@ -41,6 +45,7 @@ export const {connectionStateLoaded, payloadRejected} = watchSyncSlice.actions;
 
 export const {
   selectConnectionState,
+  selectIsWatchUnreachable,
   selectIsDataLayerAvailable,
   selectHasRejection,
 } = watchSyncSlice.selectors;

@@ -32,6 +32,12 @@ export const score = {
     time_expired: 'Out of time',
     abandoned: 'Abandoned',
   },
+  endMatch: {
+    title: 'How did the match end?',
+    retired: 'Retired: %{name}',
+    winner: 'Winner: %{name}',
+    noWinner: 'No winner',
+  },
   thisGame: 'This game',
   pointsWon: 'Points won',
   breakPointsWon: 'Break points won',

@@ -34,6 +34,12 @@ export const score: typeof english = {
     time_expired: 'Sin tiempo',
     abandoned: 'Abandonado',
   },
+  endMatch: {
+    title: '¿Cómo ha acabado el partido?',
+    retired: 'Retirada: %{name}',
+    winner: 'Gana: %{name}',
+    noWinner: 'Sin ganador',
+  },
   thisGame: 'Este juego',
   pointsWon: 'Puntos ganados',
   breakPointsWon: 'Bolas de break ganadas',

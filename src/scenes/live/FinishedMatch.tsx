@@ -1,0 +1,41 @@
+import {
+  createScoreboard,
+  formatDuration,
+  getDurationMs,
+  getMatchOutcome,
+  getRecordLiveState,
+  type MatchRecord,
+} from '@wristpoint/domain';
+import type {ReactElement} from 'react';
+
+import {Button} from '../../components/Button';
+import {OutcomeBadge} from '../../components/OutcomeBadge';
+import {ScoreboardCard} from '../../components/ScoreboardCard';
+import {useTranslator} from '../../i18n/TranslatorContext';
+import {useAppNavigation} from '../../navigation/routes';
+import {OtherMatchLinks} from './OtherMatchLinks';
+
+export function FinishedMatch({match}: {match: MatchRecord}): ReactElement {
+  const {translate} = useTranslator();
+  const navigation = useAppNavigation();
+
+  return (
+    <>
+      <ScoreboardCard
+        names={match}
+        sport={match.sport}
+        scoreboard={createScoreboard(getRecordLiveState(match))}
+        badge={<OutcomeBadge outcome={getMatchOutcome(match)} />}
+        durationText={formatDuration(getDurationMs(match) ?? 0)}
+        statusText={translate('live.saved')}
+      />
+      <Button
+        variant="secondary"
+        icon="chart-line"
+        label={translate('live.matchDetails')}
+        onPress={() => navigation.navigate('MatchDetail', {matchId: match.id})}
+      />
+      <OtherMatchLinks canStartPhoneMatch />
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import type {MatchRecord} from '@wristpoint/domain';
+import type {ReactElement} from 'react';
+
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {EmptyState} from '../../components/EmptyState';
+import {MatchCard} from '../../components/MatchCard';
+import {Section} from '../../components/Section';
+import {useAppSelector} from '../../features/store/hooks';
+import {selectConnectionState} from '../../features/watch-sync/watchSyncSlice';
+import {useTranslator} from '../../i18n/TranslatorContext';
+import {useAppNavigation} from '../../navigation/routes';
+
+interface NoMatchProps {
+  latestResult: MatchRecord | null;
+}
+
+export function NoMatch({latestResult}: NoMatchProps): ReactElement {
+  const {translate} = useTranslator();
+  const navigation = useAppNavigation();
+  const connectionState = useAppSelector(selectConnectionState);
+  const hasNoWatch =
+    connectionState === 'not_paired' || connectionState === 'api_unavailable';
+
+  return (
+    <>
+      <Card variant="hero">
+        <EmptyState
+          isCompact
+          illustration="court"
+          title={translate('live.noMatch.title')}
+          message={translate(
+            hasNoWatch ? 'live.noMatch.noWatchMessage' : 'live.noMatch.message',
+          )}
+        />
+      </Card>
+      <Button
+        icon="gesture-tap"
+        label={translate('live.scoreOnPhone')}
+        onPress={() => navigation.navigate('NewMatch')}
+      />
+      <Button
+        variant="secondary"
+        icon="eye-outline"
+        label={translate('live.followMatch')}
+        onPress={() => navigation.navigate('FollowMatch')}
+      />
+      {latestResult && (
+        <Section title={translate('live.lastResult')}>
+          <MatchCard
+            match={latestResult}
+            onPress={matchId => navigation.navigate('MatchDetail', {matchId})}
+          />
+        </Section>
+      )}
+    </>
+  );
+}
