@@ -2,13 +2,13 @@ import type {HapticCue} from '@wristpoint/domain';
 import {Vibration} from 'react-native';
 import type {Haptics} from '../Haptics';
 
-/** Alternating off and on durations, starting with off. */
+/** Alternating off and on durations, starting with off. The watch uses the same patterns. */
 const VIBRATION_PATTERNS_MS: Record<HapticCue, number[]> = {
-  pointA: [0, 30],
-  pointB: [0, 30, 80, 30],
-  game: [0, 150],
-  set: [0, 500],
-  undo: [0, 20, 50, 20, 50, 20],
+  pointA: [0, 40],
+  pointB: [0, 40, 90, 40],
+  game: [0, 220],
+  set: [0, 700],
+  undo: [0, 25, 50, 25, 50, 25],
 };
 
 export const haptics: Haptics = {

@@ -1,5 +1,6 @@
 import {
   getWidgetInfo,
+  requestPinWidget,
   requestWidgetUpdateById,
 } from 'react-native-android-widget';
 import type {WidgetHost} from '../WidgetHost';
@@ -19,4 +20,5 @@ export const widgetHost: WidgetHost = {
       });
     }
   },
+  requestPinWidget: () => requestPinWidget({widgetName: WIDGET_NAME}),
 };
