@@ -1,14 +1,27 @@
+import path from 'node:path';
+
 import react from '@vitejs/plugin-react';
-import {defineConfig} from 'vite';
+import {defineConfig, type Rolldown} from 'vite';
+
+const PAGES = ['phone.html'];
 
 /** Libraries ship their browser implementations in `.web` files. */
 const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 
 const define = {global: 'globalThis', __DEV__: 'true'};
 
+const libraryOptions = {
+  moduleTypes: {'.js': 'jsx'},
+  // The widget library imports Android-only names from react-native.
+  shimMissingExports: true,
+  // The chart library draws its gradients with CSS in a browser.
+  external: ['react-native-linear-gradient'],
+} satisfies Rolldown.InputOptions;
+
 export default defineConfig({
   root: import.meta.dirname,
-  cacheDir: process.env.WRISTPOINT_VITE_CACHE,
+  appType: 'mpa',
+  logLevel: 'error',
   plugins: [react()],
   define,
   resolve: {
@@ -18,14 +31,16 @@ export default defineConfig({
   },
   optimizeDeps: {
     rolldownOptions: {
+      ...libraryOptions,
       resolve: {extensions},
-      moduleTypes: {'.js': 'jsx'},
       transform: {define},
-      // The widget library imports Android-only names from react-native.
-      shimMissingExports: true,
-      // The chart library draws its gradients with CSS in a browser.
-      external: ['react-native-linear-gradient'],
     },
   },
-  server: {host: '127.0.0.1', port: 5173, strictPort: true},
+  build: {
+    minify: false,
+    rolldownOptions: {
+      ...libraryOptions,
+      input: PAGES.map(page => path.join(import.meta.dirname, page)),
+    },
+  },
 });

@@ -1,0 +1,21 @@
+// Entry point of phone.html: the real app, with browser stand-ins for its services.
+import './setPlatformConstants';
+
+import {App} from '../../src/App';
+import {renderPage} from '../common/renderPage';
+import {consumeLaunchQuery, parseLaunchOptions} from './launchOptions';
+import {PHONE_READY_EVENT} from './phoneReadyEvent';
+import {startPhone} from './startPhone';
+import {SystemUi} from './system-ui/SystemUi';
+
+const phone = await startPhone(parseLaunchOptions(consumeLaunchQuery()));
+
+renderPage(
+  <>
+    <App runtime={phone.runtime} />
+    <SystemUi state={phone.systemUi} conditions={phone.conditions} />
+  </>,
+);
+
+window.phone = phone;
+window.frameElement?.dispatchEvent(new Event(PHONE_READY_EVENT));
