@@ -22,7 +22,7 @@ interface BigScoreProps {
 
 export function BigScore({match, onClose}: BigScoreProps): VNode {
   const messages = useMessages();
-  const {dialogRef, contentRef} = useFullscreenDialog();
+  const {dialogRef, contentRef, closeDialog} = useFullscreenDialog();
   useWakeLock();
 
   return (
@@ -38,7 +38,7 @@ export function BigScore({match, onClose}: BigScoreProps): VNode {
             class="big-score__close"
             type="button"
             aria-label={messages.closeBigScore}
-            onClick={() => dialogRef.current?.close()}>
+            onClick={closeDialog}>
             <Icon name="close" />
           </button>
         </header>

@@ -1,14 +1,15 @@
 import type {RefObject} from 'preact';
 import {useLayoutEffect, useRef} from 'preact/hooks';
 
-interface FullscreenDialogRefs {
+interface FullscreenDialog {
   dialogRef: RefObject<HTMLDialogElement | null>;
   /** The dialog's child, because the Fullscreen API rejects a dialog element. */
   contentRef: RefObject<HTMLDivElement | null>;
+  closeDialog: () => Promise<void>;
 }
 
 /** Opens a modal dialog in full screen on mount, and closes it when the user leaves full screen. */
-export function useFullscreenDialog(): FullscreenDialogRefs {
+export function useFullscreenDialog(): FullscreenDialog {
   const dialogRef = useRef<HTMLDialogElement>(null);
   const contentRef = useRef<HTMLDivElement>(null);
 
@@ -31,5 +32,13 @@ export function useFullscreenDialog(): FullscreenDialogRefs {
       document.removeEventListener('fullscreenchange', handleFullscreenChange);
   }, []);
 
-  return {dialogRef, contentRef};
+  async function closeDialog(): Promise<void> {
+    // The page is inert during full screen, so focus could not return to it.
+    if (document.fullscreenElement) {
+      await document.exitFullscreen();
+    }
+    dialogRef.current?.close();
+  }
+
+  return {dialogRef, contentRef, closeDialog};
 }

@@ -22,7 +22,7 @@ export const en = {
   },
   rateLimited: {
     title: 'Too many attempts',
-    description: 'Wait a few minutes, check the code and try again.',
+    description: 'Wait a minute, check the code and try again.',
   },
   unavailable: {
     title: 'We can’t load the score',

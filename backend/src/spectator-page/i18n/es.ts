@@ -24,7 +24,7 @@ export const es: typeof en = {
   },
   rateLimited: {
     title: 'Demasiados intentos',
-    description: 'Espera unos minutos, revisa el código y vuelve a intentarlo.',
+    description: 'Espera un minuto, revisa el código y vuelve a intentarlo.',
   },
   unavailable: {
     title: 'No podemos cargar el marcador',
@@ -39,8 +39,8 @@ export const es: typeof en = {
     description: 'Han dejado de compartir el partido o el código ha caducado.',
   },
 
-  live: 'En directo',
-  lastScore: 'Último marcador',
+  live: 'Directo',
+  lastScore: 'Último dato',
   matchEnded: 'Partido terminado',
   waitingForFirstPoint: 'Esperando el primer punto',
   waitingForUpdates: 'Esperando novedades',
@@ -62,13 +62,13 @@ export const es: typeof en = {
     breakPoint: 'Bola de break',
     goldenPoint: 'Punto de oro',
     silverPoint: 'Punto de plata',
-    starPoint: 'Star point',
+    starPoint: 'Punto estrella',
   },
 
   winner: 'Ganador',
   draw: 'Empate',
-  unfinished: 'Sin terminar',
-  outOfTime: 'Tiempo agotado',
+  unfinished: 'Sin acabar',
+  outOfTime: 'Fin del tiempo',
   formatWin: name => `Victoria de ${name}`,
   formatWinByRetirement: name => `Victoria de ${name} por retirada`,
 

@@ -32,7 +32,7 @@ html:has(.big-score) {
   gap: 0.5em;
   padding-left: 0.5em;
   color: var(--color-text-secondary);
-  font-size: max(14px, 2 * var(--unit));
+  font-size: max(12px, 2 * var(--unit));
 }
 
 .big-score__status {
@@ -41,6 +41,11 @@ html:has(.big-score) {
   flex-wrap: wrap;
   align-items: center;
   gap: 0.3em 0.8em;
+}
+
+/* While the score is current, the tag alone says so. */
+.big-score [data-phase='live'] .update-status {
+  display: none;
 }
 
 .big-score__close {
@@ -61,14 +66,14 @@ html:has(.big-score) {
 }
 
 .big-score__table {
-  --name-scale: 5.4;
+  --name-scale: 4.9;
   --set-scale: 9;
 
   width: 100%;
   height: 100%;
 }
 
-[data-phase='disconnected'] .big-score__table {
+[data-phase='disconnected'] .big-score__points {
   opacity: 0.65;
 }
 
@@ -129,14 +134,14 @@ html:has(.big-score) {
 
   .big-score__table[data-long-names='true'],
   .big-score__table[data-set-count='3'] {
-    --name-scale: 4.4;
-    --set-scale: 8;
+    --name-scale: 3.8;
+    --set-scale: 7;
   }
 
   .big-score__table[data-set-count='4'],
   .big-score__table[data-set-count='5'] {
-    --name-scale: 3.5;
-    --set-scale: 6;
+    --name-scale: 3.2;
+    --set-scale: 4.8;
   }
 
   .big-score__table tr {
@@ -175,7 +180,7 @@ html:has(.big-score) {
   }
 
   .big-score__header {
-    min-height: 5.2em;
+    min-height: max(72px, 3.4em);
   }
 
   .big-score .update-status {
@@ -192,6 +197,8 @@ html:has(.big-score) {
   .big-score__table {
     --name-scale: 4.6;
     --set-scale: 7;
+
+    padding-bottom: var(--gap);
   }
 
   .big-score__table[data-long-names='true'] {

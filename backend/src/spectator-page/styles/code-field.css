@@ -7,7 +7,7 @@
 
 .code-field__input,
 .code-field__box {
-  border: 1px solid var(--color-neutral);
+  border: 1px solid var(--color-field-border);
   border-radius: var(--radius-small);
   background: var(--color-surface-raised);
 }

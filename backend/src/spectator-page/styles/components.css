@@ -55,7 +55,7 @@
   flex: none;
   padding: 0.25em 1em;
   color: var(--color-text);
-  font-size: 0.857em;
+  font-size: max(0.857em, 0.75rem);
   font-weight: 900;
   letter-spacing: 0.06em;
   line-height: 1.35;

@@ -73,9 +73,13 @@
 }
 
 @media (min-width: 40em) {
-  .page__content,
   .prompt {
     justify-content: center;
+  }
+
+  /* About centered, by a fixed offset, so the score stays still when a notice appears. */
+  .match {
+    margin-top: max(0px, 50vh - 30rem);
   }
 }
 
@@ -89,6 +93,7 @@
     flex-direction: row;
     justify-content: center;
     gap: 16px;
+    margin-top: max(0px, 50vh - 22rem);
   }
 
   .match__score {

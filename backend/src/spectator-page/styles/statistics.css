@@ -19,8 +19,9 @@
 
 .current-game {
   display: flex;
+  flex-wrap: wrap;
   justify-content: space-between;
-  gap: 12px;
+  gap: 6px 12px;
 }
 
 .current-game__points {
@@ -31,8 +32,8 @@
 }
 
 .current-game__point {
-  width: 20px;
-  height: 20px;
+  width: 18px;
+  height: 18px;
   border: 4px solid var(--color-side);
   border-radius: 50%;
 }

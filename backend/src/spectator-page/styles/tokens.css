@@ -5,6 +5,7 @@
   --color-surface-raised: #17181c;
   --color-neutral: #2c2f35;
   --color-border: rgb(255 255 255 / 8%);
+  --color-field-border: rgb(255 255 255 / 32%);
   --color-hero-border: rgb(255 52 52 / 32%);
   --color-glow: rgb(201 29 36 / 30%);
   --color-text: #fff;
