@@ -42,7 +42,6 @@ const DEVICE_LIBRARIES = [
   'react-native-keychain',
   'react-native-localize',
   'react-native-share',
-  'react-native-sse',
   'react-native-view-shot',
   'react-native-wear-connectivity',
 ];
