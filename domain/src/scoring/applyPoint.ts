@@ -1,3 +1,5 @@
+// The objects built for each point and each game list their fields, because object
+// spread there makes a replay several times slower.
 import {isDecidingPoint} from './deuce';
 import {createGameStartScore, type Score} from './score';
 import {getFirstServerOfGame} from './serveOrder';
@@ -33,7 +35,15 @@ function applyGamePoint(score: Score, side: Side): Score {
   ) {
     return awardGame(score, getLastSet(score.sets), side);
   }
-  return {...score, currentGamePointsA: pointsA, currentGamePointsB: pointsB};
+  return {
+    format: score.format,
+    sets: score.sets,
+    currentGamePointsA: pointsA,
+    currentGamePointsB: pointsB,
+    inTiebreak: false,
+    server: score.server,
+    winner: null,
+  };
 }
 
 function applyTiebreakPoint(score: Score, side: Side): Score {
@@ -58,9 +68,11 @@ function applyTiebreakPoint(score: Score, side: Side): Score {
 /** `score` is the score before the game's last point, and `set` is the set in play. */
 function awardGame(score: Score, set: SetScore, side: Side): Score {
   const {format} = score;
+  const {tiebreakA, tiebreakB} = set;
   const gamesA = set.gamesA + (side === 'A' ? 1 : 0);
   const gamesB = set.gamesB + (side === 'B' ? 1 : 0);
-  const sets = replaceLastSet(score.sets, {...set, gamesA, gamesB});
+  const updatedSet = {gamesA, gamesB, tiebreakA, tiebreakB};
+  const sets = replaceLastSet(score.sets, updatedSet);
   const nextServer = getOtherSide(getFirstServerOfGame(score));
   const {gamesToWin} = getSetRules(format, sets.length - 1);
 
@@ -83,5 +95,7 @@ function isTargetWon(countA: number, countB: number, target: number): boolean {
 }
 
 function replaceLastSet(sets: SetScore[], set: SetScore): SetScore[] {
-  return [...sets.slice(0, -1), set];
+  const updatedSets = sets.slice();
+  updatedSets[sets.length - 1] = set;
+  return updatedSets;
 }
