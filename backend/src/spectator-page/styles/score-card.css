@@ -41,7 +41,7 @@
   z-index: 1;
   grid-row: 2;
   place-self: end center;
-  margin-bottom: -0.85em;
+  margin-bottom: -1.1em;
 }
 
 .score-card__panels {

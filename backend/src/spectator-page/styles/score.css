@@ -13,7 +13,7 @@
   place-content: center;
   width: 1em;
   height: 1em;
-  color: var(--color-win);
+  color: var(--color-gold);
 }
 
 .side-marker__ball {
