@@ -7,7 +7,7 @@ const CLEANUP_INTERVAL_MS = 30_000;
 export function startExpiredRowCleanup({
   dataStore,
   logger,
-}: BackendServices): () => void {
+}: Pick<BackendServices, 'dataStore' | 'logger'>): () => void {
   const timer = setInterval(async () => {
     try {
       await dataStore.deleteExpiredRows(new Date());

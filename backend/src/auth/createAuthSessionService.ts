@@ -18,7 +18,7 @@ export interface AuthSessionService {
 
 export function createAuthSessionService({
   dataStore,
-}: BackendServices): AuthSessionService {
+}: Pick<BackendServices, 'dataStore'>): AuthSessionService {
   const {accounts, authSessions} = dataStore;
 
   return {

@@ -39,7 +39,7 @@ export interface SharingService {
 
 export function createSharingService({
   dataStore,
-}: BackendServices): SharingService {
+}: Pick<BackendServices, 'dataStore'>): SharingService {
   const sessions = dataStore.spectatorSessions;
 
   return {
