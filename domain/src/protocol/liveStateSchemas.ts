@@ -5,7 +5,6 @@ import {
   MATCH_STATUSES,
   type PublishedState,
 } from '../match';
-import {formatSetScore} from '../scoring';
 import {
   countSchema,
   epochMsSchema,
@@ -51,7 +50,12 @@ function isScoreConsistent(state: LiveState): boolean {
 
 function serializeScore(state: LiveState): string {
   return JSON.stringify([
-    state.sets.map(formatSetScore),
+    state.sets.map(set => [
+      set.gamesA,
+      set.gamesB,
+      set.tiebreakA,
+      set.tiebreakB,
+    ]),
     state.currentGamePointsA,
     state.currentGamePointsB,
     state.inTiebreak,

@@ -1,4 +1,8 @@
-import {getEarlyEndingWinner, type MatchStatus} from '../match';
+import {
+  getEarlyEndingWinner,
+  isFinishedStatus,
+  type MatchStatus,
+} from '../match';
 import {type PointLog, replayPointLog, type Side} from '../scoring';
 
 interface ReportedResult extends PointLog {
@@ -9,6 +13,9 @@ interface ReportedResult extends PointLog {
 /** True when `status` and `winner` can follow from the point log. */
 export function isResultConsistent(result: ReportedResult): boolean {
   const {status, winner} = result;
+  if (isFinishedStatus(status) && result.pointWinners === '') {
+    return false;
+  }
   const winnerByRules = replayPointLog(result).winner;
   if (winnerByRules !== null) {
     return (
