@@ -3,7 +3,9 @@ export const SPECTATOR_CODE_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ23456789';
 
 const CODE_PATTERN = /^[A-Z2-9]{6}$/;
 const LINK_PATTERN = /\/s\/([a-z0-9-]+)/i;
-const SEPARATOR_PATTERN = /[\s\u2010-\u2015-]/g;
+
+/** Spaces, dashes, and the invisible format characters that pasted text can contain. */
+const SEPARATOR_PATTERN = /[\s\p{Pd}\p{Cf}]/gu;
 
 /** Converts a typed code or a pasted link to code form. The result may still be invalid. */
 export function normalizeSpectatorCode(input: string): string {
