@@ -19,6 +19,9 @@ import {playTestMatch} from './testMatch';
 /** The second argument of `fc.assert`. The fixed seed makes every run reproducible. */
 export const PROPERTY_TEST_OPTIONS = {seed: 20260314, numRuns: 100};
 
+/** For properties whose inputs are cheap to generate. */
+export const FUZZ_TEST_OPTIONS = {...PROPERTY_TEST_OPTIONS, numRuns: 1000};
+
 const MAX_ACTION_COUNT = 400;
 
 export const sideArbitrary = fc.constantFrom(...SIDES);

@@ -11,18 +11,20 @@ import {
 import {TEST_POINT_INTERVAL_MS} from './testMatch';
 
 /** The action names that fixtures and generated matches use. */
-export type MatchAction =
-  | 'pointA'
-  | 'pointB'
-  | 'undo'
-  | 'changeServer'
-  | 'toggleSuperTiebreak'
-  | 'retireA'
-  | 'retireB'
-  | 'expireTime'
-  | 'abandon'
-  | 'discard'
-  | 'replace';
+export const MATCH_ACTIONS = [
+  'pointA',
+  'pointB',
+  'undo',
+  'changeServer',
+  'toggleSuperTiebreak',
+  'retireA',
+  'retireB',
+  'expireTime',
+  'abandon',
+  'discard',
+  'replace',
+] as const;
+export type MatchAction = (typeof MATCH_ACTIONS)[number];
 
 /** Applies `action` at `delayMs` after the last change of `match`. */
 export function applyTestAction(
