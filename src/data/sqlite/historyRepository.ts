@@ -1,12 +1,16 @@
 // Queries over the history: the finished matches that the user has not deleted.
-import type {MatchRecord} from '@wristpoint/domain';
-import {asc, desc, sql} from 'drizzle-orm';
+import type {MatchRecord, ResultMetrics} from '@wristpoint/domain';
+import {and, asc, count, isNotNull} from 'drizzle-orm';
 
 import type {Database} from './database';
+import {
+  createFilterCondition,
+  type HistoryFilter,
+  IS_IN_HISTORY,
+  NEWEST_FIRST,
+} from './historyFilter';
+import {METRICS_COLUMNS, RECORD_COLUMNS} from './matchColumns';
 import {matches} from './schema';
-
-/** SQLite uses the partial index `matches_in_history` only for this literal condition. */
-const isInHistory = sql`${matches.endedAt} IS NOT NULL AND ${matches.deleted} = 0`;
 
 /** Returns the newest `maxCount` results, newest first. */
 export function listLatestResults(
@@ -15,10 +19,10 @@ export function listLatestResults(
 ): Promise<MatchRecord[]> {
   return database.runQuery(client =>
     client
-      .select()
+      .select(RECORD_COLUMNS)
       .from(matches)
-      .where(isInHistory)
-      .orderBy(desc(matches.startedAt), desc(matches.id))
+      .where(IS_IN_HISTORY)
+      .orderBy(...NEWEST_FIRST)
       .limit(maxCount),
   );
 }
@@ -27,9 +31,36 @@ export function listLatestResults(
 export function listAllResults(database: Database): Promise<MatchRecord[]> {
   return database.runQuery(client =>
     client
-      .select()
+      .select(RECORD_COLUMNS)
       .from(matches)
-      .where(isInHistory)
+      .where(IS_IN_HISTORY)
       .orderBy(asc(matches.startedAt), asc(matches.id)),
+  );
+}
+
+export async function countResults(
+  database: Database,
+  filter: HistoryFilter,
+): Promise<number> {
+  const [row] = await database.runQuery(client =>
+    client
+      .select({resultCount: count()})
+      .from(matches)
+      .where(createFilterCondition(filter)),
+  );
+  return row?.resultCount ?? 0;
+}
+
+/** Returns the metrics of the results in which the user played, newest first. */
+export function listResultMetrics(
+  database: Database,
+  filter: HistoryFilter,
+): Promise<ResultMetrics[]> {
+  return database.runQuery(client =>
+    client
+      .select(METRICS_COLUMNS)
+      .from(matches)
+      .where(and(createFilterCondition(filter), isNotNull(matches.userSide)))
+      .orderBy(...NEWEST_FIRST),
   );
 }

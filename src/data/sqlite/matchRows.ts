@@ -1,7 +1,12 @@
 // Reads and writes whole rows of the matches table.
-import type {MatchRecord} from '@wristpoint/domain';
+import {
+  createSearchText,
+  getResultMetrics,
+  type MatchRecord,
+} from '@wristpoint/domain';
 import {desc, eq, type SQL} from 'drizzle-orm';
 
+import {RECORD_COLUMNS} from './matchColumns';
 import {matches} from './schema';
 import type {SqlClient} from './sqlClient';
 
@@ -9,7 +14,7 @@ export function selectMatches(
   client: SqlClient,
   condition: SQL | undefined,
 ): Promise<MatchRecord[]> {
-  return client.select().from(matches).where(condition);
+  return client.select(RECORD_COLUMNS).from(matches).where(condition);
 }
 
 /** Returns the match with the latest `startedAt` that meets `condition`. */
@@ -18,7 +23,7 @@ export async function selectLatestMatch(
   condition: SQL,
 ): Promise<MatchRecord | null> {
   const [record] = await client
-    .select()
+    .select(RECORD_COLUMNS)
     .from(matches)
     .where(condition)
     .orderBy(desc(matches.startedAt))
@@ -39,8 +44,13 @@ export async function writeMatch(
   client: SqlClient,
   record: MatchRecord,
 ): Promise<void> {
+  const row = {
+    ...record,
+    ...getResultMetrics(record),
+    searchText: createSearchText(record),
+  };
   await client
     .insert(matches)
-    .values(record)
-    .onConflictDoUpdate({target: matches.id, set: record});
+    .values(row)
+    .onConflictDoUpdate({target: matches.id, set: row});
 }

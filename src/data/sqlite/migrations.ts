@@ -23,9 +23,19 @@ const CREATE_TABLES = [
     server_change_game_indexes TEXT NOT NULL,
     notes TEXT NOT NULL,
     edited_at TEXT,
-    deleted INTEGER NOT NULL
+    deleted INTEGER NOT NULL,
+    local_month TEXT NOT NULL,
+    outcome TEXT NOT NULL,
+    opponent_name TEXT,
+    opponent_key TEXT,
+    playing_time_ms INTEGER,
+    tiebreaks_won INTEGER NOT NULL,
+    tiebreaks_played INTEGER NOT NULL,
+    search_text TEXT NOT NULL
   )`,
   `CREATE INDEX matches_in_history ON matches (started_at, id)
+    WHERE ended_at IS NOT NULL AND deleted = 0`,
+  `CREATE INDEX matches_by_month ON matches (local_month)
     WHERE ended_at IS NOT NULL AND deleted = 0`,
   `CREATE INDEX matches_running ON matches (source, ended_at)
     WHERE ended_at IS NULL`,

@@ -1,6 +1,7 @@
 // The tables as the queries see them. `migrations.ts` creates them.
 import type {
   MatchFormat,
+  MatchOutcome,
   MatchSource,
   MatchState,
   MatchStatus,
@@ -37,6 +38,16 @@ export const matches = sqliteTable('matches', {
   notes: text('notes').notNull(),
   editedAt: text('edited_at'),
   deleted: integer('deleted', {mode: 'boolean'}).notNull(),
+
+  // `writeMatch` derives these from the columns above, for History and Stats.
+  localMonth: text('local_month').notNull(),
+  outcome: text('outcome').$type<MatchOutcome>().notNull(),
+  opponentName: text('opponent_name'),
+  opponentKey: text('opponent_key'),
+  playingTimeMs: integer('playing_time_ms'),
+  tiebreaksWon: integer('tiebreaks_won').notNull(),
+  tiebreaksPlayed: integer('tiebreaks_played').notNull(),
+  searchText: text('search_text').notNull(),
 });
 
 /** Tombstones, so that a late snapshot cannot restore a discarded match. */

@@ -1,1 +1,36 @@
-export const stats = {};
+export const stats = {
+  loadFailed:
+    'Your stats could not be loaded. Your matches are still on this phone.',
+  period: {
+    title: 'Period',
+    selected: 'Period: %{period}',
+    months: '%{monthCount} months',
+    allTime: 'All time',
+  },
+  winRate: 'Win rate',
+  byMonth: {title: 'By month', won: 'Wins', lost: 'Losses'},
+  averageDuration: 'Average match',
+  tiebreaksWon: 'Tiebreaks won',
+  bestStreak: 'Best streak',
+  headToHead: {
+    title: 'Head to head',
+    recentForm: 'Recent form',
+    showMore: 'Show more opponents',
+    empty:
+      'Name your opponents to see your record against each one. You can edit any match in History.',
+  },
+  empty: {
+    title: 'No stats yet',
+    message: 'Play a match to see your win rate and your form.',
+  },
+  emptyPeriod: {
+    title: 'No matches in this period',
+    message: 'Choose a longer period to see your earlier results.',
+    action: 'Show all time',
+  },
+  emptyOpponent: {
+    title: 'No matches left',
+    message: 'Your history has no match against %{name}.',
+    action: 'Back to Stats',
+  },
+};

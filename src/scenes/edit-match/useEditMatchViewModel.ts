@@ -1,0 +1,72 @@
+import type {MatchRecord} from '@wristpoint/domain';
+import {useEffect, useState} from 'react';
+import {Keyboard} from 'react-native';
+import {shallowEqual} from 'react-redux';
+
+import {useSnackbar} from '../../components/Snackbar';
+import {saveMatchTexts} from '../../features/history/matchEdits';
+import {
+  formatMatchTexts,
+  type MatchTexts,
+  parseMatchTexts,
+} from '../../features/history/matchTexts';
+import {useTranslator} from '../../i18n/TranslatorContext';
+import {useAppNavigation} from '../../navigation/routes';
+import {useTryDispatch} from '../common/useTryDispatch';
+import {useBusyAction} from '../settings/useBusyAction';
+import {type DiscardPrompt, useDiscardPrompt} from './useDiscardPrompt';
+
+interface EditMatchViewModel {
+  /** As typed. */
+  texts: MatchTexts;
+  isSaving: boolean;
+  discardPrompt: DiscardPrompt;
+  changeText: (field: keyof MatchTexts, text: string) => void;
+  saveChanges: () => void;
+  goBack: () => void;
+}
+
+export function useEditMatchViewModel(match: MatchRecord): EditMatchViewModel {
+  const translator = useTranslator();
+  const {translate} = translator;
+  const navigation = useAppNavigation();
+  const showSnackbar = useSnackbar();
+  const tryDispatch = useTryDispatch();
+  const [initialTexts] = useState(() => formatMatchTexts(match, translator));
+  const [texts, setTexts] = useState(initialTexts);
+  const [isSaved, setIsSaved] = useState(false);
+  const hasChanges = !shallowEqual(texts, initialTexts);
+  const discardPrompt = useDiscardPrompt(hasChanges && !isSaved);
+
+  // The screen closes in an effect, after the render that disables the discard prompt.
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
+
+  const saving = useBusyAction(async () => {
+    // The keyboard would cover the snackbar.
+    Keyboard.dismiss();
+    const isSuccessful = await tryDispatch(
+      saveMatchTexts(match.id, parseMatchTexts(texts, translator)),
+      {
+        message: translate('matchDetail.edit.saveFailed'),
+      },
+    );
+    if (isSuccessful) {
+      setIsSaved(true);
+      showSnackbar({message: translate('matchDetail.edit.saved')});
+    }
+  });
+
+  return {
+    texts,
+    isSaving: saving.isBusy,
+    discardPrompt,
+    changeText: (field, text) =>
+      setTexts(current => ({...current, [field]: text})),
+    saveChanges: hasChanges ? saving.run : navigation.goBack,
+    goBack: navigation.goBack,
+  };
+}

@@ -1,0 +1,60 @@
+import {useState} from 'react';
+
+import {useSnackbar} from '../../components/Snackbar';
+import {deleteMatch, undeleteMatch} from '../../features/history/matchEdits';
+import {useTranslator} from '../../i18n/TranslatorContext';
+import {useAppNavigation} from '../../navigation/routes';
+import {type StoredMatchState, useStoredMatch} from '../common/useStoredMatch';
+import {useTryDispatch} from '../common/useTryDispatch';
+import {useBusyAction} from '../settings/useBusyAction';
+
+interface MatchDetailViewModel {
+  state: StoredMatchState;
+  isDeleteDialogVisible: boolean;
+  isDeleting: boolean;
+  goBack: () => void;
+  editMatch: () => void;
+  requestDeletion: () => void;
+  cancelDeletion: () => void;
+  confirmDeletion: () => void;
+}
+
+export function useMatchDetailViewModel(matchId: string): MatchDetailViewModel {
+  const {translate} = useTranslator();
+  const navigation = useAppNavigation();
+  const showSnackbar = useSnackbar();
+  const tryDispatch = useTryDispatch();
+  const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);
+
+  async function undoDeletion(): Promise<void> {
+    await tryDispatch(undeleteMatch(matchId), {
+      message: translate('matchDetail.delete.undoFailed'),
+      action: {label: translate('common.retry'), onPress: undoDeletion},
+    });
+  }
+
+  const deletion = useBusyAction(async () => {
+    const isDeleted = await tryDispatch(deleteMatch(matchId), {
+      message: translate('matchDetail.delete.failed'),
+    });
+    setIsDeleteDialogVisible(false);
+    if (isDeleted) {
+      navigation.goBack();
+      showSnackbar({
+        message: translate('matchDetail.delete.done'),
+        action: {label: translate('common.undo'), onPress: undoDeletion},
+      });
+    }
+  });
+
+  return {
+    state: useStoredMatch(matchId),
+    isDeleteDialogVisible,
+    isDeleting: deletion.isBusy,
+    goBack: navigation.goBack,
+    editMatch: () => navigation.navigate('EditMatch', {matchId}),
+    requestDeletion: () => setIsDeleteDialogVisible(true),
+    cancelDeletion: () => setIsDeleteDialogVisible(false),
+    confirmDeletion: deletion.run,
+  };
+}
