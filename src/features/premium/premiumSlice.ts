@@ -14,9 +14,17 @@ export const storedPremiumSchema = z.object({
   entitlement: entitlementSchema.nullable(),
 });
 
-export type PremiumState = z.infer<typeof storedPremiumSchema>;
+export interface PremiumState extends z.infer<typeof storedPremiumSchema> {
+  /** True while the store awaits a payment, such as cash or a parent's approval. */
+  isPurchasePending: boolean;
+}
 
-const initialState: PremiumState = {entitlement: null};
+export type PremiumStatus = 'free' | 'pending' | 'owned';
+
+const initialState: PremiumState = {
+  entitlement: null,
+  isPurchasePending: false,
+};
 
 export const premiumSlice = createSlice({
   name: 'premium',
@@ -29,12 +37,23 @@ export const premiumSlice = createSlice({
     entitlementRevoked(state) {
       state.entitlement = null;
     },
+    purchasePendingChanged(state, action: PayloadAction<boolean>) {
+      state.isPurchasePending = action.payload;
+    },
   },
   selectors: {
     selectEntitlement: state => state.entitlement,
     selectIsPremium: state => state.entitlement !== null,
+    selectPremiumStatus(state): PremiumStatus {
+      if (state.entitlement !== null) {
+        return 'owned';
+      }
+      return state.isPurchasePending ? 'pending' : 'free';
+    },
   },
 });
 
-export const {entitlementGranted, entitlementRevoked} = premiumSlice.actions;
-export const {selectEntitlement, selectIsPremium} = premiumSlice.selectors;
+export const {entitlementGranted, entitlementRevoked, purchasePendingChanged} =
+  premiumSlice.actions;
+export const {selectEntitlement, selectIsPremium, selectPremiumStatus} =
+  premiumSlice.selectors;

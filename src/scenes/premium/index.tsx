@@ -1,7 +1,10 @@
 import type {ReactElement} from 'react';
 
-import {Screen} from '../../components/Screen';
+import {useAppNavigation} from '../../navigation/routes';
+import {PremiumOffer} from './PremiumOffer';
 
 export function PremiumScene(): ReactElement {
-  return <Screen title="Premium" />;
+  const navigation = useAppNavigation();
+
+  return <PremiumOffer onClose={() => navigation.goBack()} />;
 }

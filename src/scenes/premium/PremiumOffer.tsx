@@ -1,0 +1,55 @@
+import type {ReactElement} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+
+import {Button} from '../../components/Button';
+import {Logo} from '../../components/Logo';
+import {Screen} from '../../components/Screen';
+import {Tag} from '../../components/Tag';
+import {Text} from '../../components/Text';
+import {useTranslator} from '../../i18n/TranslatorContext';
+import {BenefitList} from './BenefitList';
+import {PurchaseControls} from './PurchaseControls';
+import {styles} from './styles';
+import {usePremiumViewModel} from './usePremiumViewModel';
+
+/** A shorter window omits the logo, so that the benefits are visible without scrolling. */
+const MIN_WINDOW_HEIGHT_WITH_LOGO_DP = 740;
+
+interface PremiumOfferProps {
+  isTab?: boolean;
+  onClose?: () => void;
+}
+
+/** The whole Premium screen. A locked screen renders it instead of its own content. */
+export function PremiumOffer({
+  isTab,
+  onClose,
+}: PremiumOfferProps): ReactElement {
+  const {translate} = useTranslator();
+  const {height} = useWindowDimensions();
+  const viewModel = usePremiumViewModel();
+  const {isOwned, hiddenMatchCount} = viewModel;
+  const doneButton = onClose && (
+    <Button label={translate('common.done')} onPress={onClose} />
+  );
+
+  return (
+    <Screen
+      isTab={isTab}
+      onClose={onClose}
+      contentStyle={isTab && styles.tabContent}
+      footer={isOwned ? doneButton : <PurchaseControls {...viewModel} />}>
+      <View style={styles.hero}>
+        {height >= MIN_WINDOW_HEIGHT_WITH_LOGO_DP && <Logo size={84} />}
+        <Tag tone="gold" label={translate('common.premium')} />
+        <Text role="heading" preset="display" align="center">
+          {translate(isOwned ? 'premium.ownedTitle' : 'premium.offerTitle')}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {translate(isOwned ? 'premium.ownedMessage' : 'premium.offerMessage')}
+        </Text>
+      </View>
+      <BenefitList isOwned={isOwned} hiddenMatchCount={hiddenMatchCount} />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import {StyleSheet} from 'react-native';
+
+import {spacing} from '../../theme';
+
+export const styles = StyleSheet.create({
+  tabContent: {paddingTop: spacing.xl},
+  hero: {alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.xs},
+  buttons: {gap: spacing.xs},
+});
