@@ -1,3 +1,4 @@
+export * from './backupFile';
 export * from './fieldSchemas';
 export * from './httpApi';
 export * from './language';

@@ -1,0 +1,10 @@
+import {serializeBackup} from '@wristpoint/domain';
+
+import type {ExportFormat} from '../csv-export/exportHistory';
+
+export const BACKUP_FORMAT: ExportFormat = {
+  baseName: 'wristpoint-backup',
+  extension: 'json',
+  mimeType: 'application/json',
+  serializeResults: serializeBackup,
+};

@@ -1,0 +1,9 @@
+import {StyleSheet} from 'react-native';
+
+import {spacing} from '../../theme';
+
+export const styles = StyleSheet.create({
+  cardHeader: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  cardTitle: {flex: 1},
+  note: {paddingHorizontal: spacing.lg, paddingTop: spacing.xs},
+});
