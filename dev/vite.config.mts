@@ -3,7 +3,7 @@ import path from 'node:path';
 import react from '@vitejs/plugin-react';
 import {defineConfig, type Rolldown} from 'vite';
 
-const PAGES = ['phone.html'];
+const PAGES = ['index.html', 'phone.html'];
 
 /** Libraries ship their browser implementations in `.web` files. */
 const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];

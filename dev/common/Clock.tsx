@@ -5,6 +5,10 @@ import {useNow} from '../../src/components/hooks/useNow';
 
 const REFRESH_INTERVAL_MS = 1000;
 
+export function useClockTime(): string {
+  return dayjs(useNow(REFRESH_INTERVAL_MS)).format('HH:mm');
+}
+
 export function Clock(): ReactElement {
-  return <time>{dayjs(useNow(REFRESH_INTERVAL_MS)).format('HH:mm')}</time>;
+  return <time>{useClockTime()}</time>;
 }

@@ -31,3 +31,9 @@ body {
   font-size: var(--icon-size, 20px);
   line-height: 1;
 }
+
+.page-error {
+  margin: auto;
+  padding: 24px;
+  color: var(--accent-text);
+}

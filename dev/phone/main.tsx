@@ -8,14 +8,15 @@ import {PHONE_READY_EVENT} from './phoneReadyEvent';
 import {startPhone} from './startPhone';
 import {SystemUi} from './system-ui/SystemUi';
 
-const phone = await startPhone(parseLaunchOptions(consumeLaunchQuery()));
+await renderPage(async () => {
+  const phone = await startPhone(parseLaunchOptions(consumeLaunchQuery()));
+  window.phone = phone;
+  window.frameElement?.dispatchEvent(new Event(PHONE_READY_EVENT));
 
-renderPage(
-  <>
-    <App runtime={phone.runtime} />
-    <SystemUi state={phone.systemUi} conditions={phone.conditions} />
-  </>,
-);
-
-window.phone = phone;
-window.frameElement?.dispatchEvent(new Event(PHONE_READY_EVENT));
+  return (
+    <>
+      <App runtime={phone.runtime} />
+      <SystemUi state={phone.systemUi} conditions={phone.conditions} />
+    </>
+  );
+});

@@ -62,7 +62,7 @@ export function playSampleMatch(
   return ending ? endMatchEarly(match, ending, lastPointAtMs) : match;
 }
 
-function createSetup({
+export function createSetup({
   sport = 'tennis',
   format,
   isDoubles = isDoublesByDefault(sport),

@@ -4,7 +4,6 @@ import {
   getOutboxItemPath,
   isFinishedStatus,
   type MatchState,
-  type WatchSettings,
   watchSettingsSchema,
 } from '@wristpoint/domain';
 
@@ -14,6 +13,11 @@ import {
 } from '../common/deviceStorage';
 import type {Observable} from '../common/observable';
 import type {FakeWearableClient} from '../services/fakeWearableClient';
+import {
+  applyPhoneSettings,
+  DEFAULT_PREFERENCES,
+  type Preferences,
+} from './preferences';
 
 /** A function of `domain/match`, which returns `match` itself when it does not apply. */
 export type MatchUpdate = (match: MatchState, nowMs: number) => MatchState;
@@ -24,11 +28,11 @@ export interface WatchDevice {
   match: Observable<MatchState | null>;
   /** The last finished match before `match`. */
   previousResult: Observable<MatchState | null>;
-  /** Null until the phone has sent its settings. */
-  phoneSettings: Observable<WatchSettings | null>;
+  preferences: Observable<Preferences>;
   /** Closes a running match first. */
   replaceMatch(match: MatchState): void;
-  updateMatch(update: MatchUpdate): void;
+  /** Returns the new revision, or null when `update` changed nothing. */
+  updateMatch(update: MatchUpdate): MatchState | null;
   /** Removes the result at `uri` from the outbox, after the phone has deleted that data item. */
   acknowledgeDataItem(uri: string): void;
   /** Reads the phone's settings item, unless the watch is disconnected. */
@@ -49,10 +53,10 @@ export function createWatchDevice(
     'watch:previousResult',
     null,
   );
-  const phoneSettings = createStoredObservable<WatchSettings | null>(
+  const preferences = createStoredObservable(
     storage,
-    'watch:phoneSettings',
-    null,
+    'watch:preferences',
+    DEFAULT_PREFERENCES,
   );
   const outbox = createStoredObservable<MatchState[]>(
     storage,
@@ -70,12 +74,14 @@ export function createWatchDevice(
     dataLayer.sendSnapshot(createSnapshot(revision));
   }
 
-  function updateMatch(update: MatchUpdate): void {
+  function updateMatch(update: MatchUpdate): MatchState | null {
     const current = match.getValue();
     const revision = current && update(current, Date.now());
-    if (revision !== null && revision !== current) {
-      saveRevision(revision);
+    if (revision === null || revision === current) {
+      return null;
     }
+    saveRevision(revision);
+    return revision;
   }
 
   function replaceMatch(newMatch: MatchState): void {
@@ -99,8 +105,11 @@ export function createWatchDevice(
   async function readPhoneSettings(): Promise<void> {
     const isConnected = (await dataLayer.getConnectionState()) === 'connected';
     if (isConnected && dataLayer.settingsPayload !== null) {
-      phoneSettings.setValue(
-        watchSettingsSchema.parse(JSON.parse(dataLayer.settingsPayload)),
+      const settings = watchSettingsSchema.parse(
+        JSON.parse(dataLayer.settingsPayload),
+      );
+      preferences.setValue(
+        applyPhoneSettings(preferences.getValue(), settings),
       );
     }
   }
@@ -120,7 +129,7 @@ export function createWatchDevice(
   return {
     match,
     previousResult,
-    phoneSettings,
+    preferences,
     replaceMatch,
     updateMatch,
     acknowledgeDataItem,

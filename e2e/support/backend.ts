@@ -1,24 +1,16 @@
-import axios from 'axios';
-
+import {createDevBackendClient} from '../../dev/common/devBackendClient';
 import {BACKEND_URL} from './servers';
 
-interface Mail {
-  to: string;
-  text: string;
-}
+const client = createDevBackendClient(BACKEND_URL);
 
-const httpClient = axios.create({baseURL: BACKEND_URL, proxy: false});
+export const {expireSpectatorCodes} = client;
 
 /** Returns the code in the latest mail to `email`. Call it once the app asks for the code. */
 export async function getSignInCode(email: string): Promise<string> {
-  const {data: mails} = await httpClient.get<Mail[]>('/dev/mailbox');
-  const code = mails.find(mail => mail.to === email)?.text.match(/\d{6}/)?.[0];
+  const mails = await client.listSignInMails();
+  const code = mails.find(mail => mail.to === email)?.code;
   if (code === undefined) {
     throw new Error(`the mailbox has no sign-in code for email ${email}`);
   }
   return code;
-}
-
-export async function expireSpectatorCodes() {
-  await httpClient.post('/dev/expire-codes');
 }

@@ -35,11 +35,15 @@ export interface ScreenshotContext {
   allowConsoleError: (pattern: RegExp) => void;
 }
 
-/** Writes `screenshots/<name>.png`. */
-export async function saveScreenshot(target: Page | Locator, name: string) {
+/** Writes `screenshots/<name>.png`. The watch's lists need `animations: 'allow'` to scale their rows. */
+export async function saveScreenshot(
+  target: Page | Locator,
+  name: string,
+  animations: 'disabled' | 'allow' = 'disabled',
+) {
   await target.screenshot({
     path: path.join(OUTPUT_DIRECTORY, `${name}.png`),
-    animations: 'disabled',
+    animations,
   });
 }
 

@@ -68,6 +68,10 @@ export function createBrowserDevice(
     widgetHost: {
       updateWidgets: async renderWidget =>
         widgetRenderer.setValue(renderWidget),
+      async requestPinWidget() {
+        systemUi.showToast('widgets', 'Android offers to add the widget');
+        return true;
+      },
     },
   };
   return {services, conditions, storage, systemUi, watch, widgetRenderer};
