@@ -1,4 +1,5 @@
 export * from './match';
 export * from './protocol';
 export * from './scoring';
+export * from './spectator';
 export * from './statistics';

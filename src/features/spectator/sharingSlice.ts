@@ -1,21 +1,115 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {MATCH_STATUSES} from '@wristpoint/domain';
 import {z} from 'zod';
 
-export const storedSharingSchema = z.object({});
+import {
+  type AccountState,
+  selectIsSignedIn,
+  signedOut,
+} from '../account/accountSlice';
 
-export type SharingState = object;
+const shareSchema = z.object({
+  code: z.string(),
+  link: z.string(),
+  matchId: z.string(),
+  expiresAtMs: z.number(),
+  /** The names that were last sent to the backend. */
+  names: z.object({sideAName: z.string(), sideBName: z.string()}),
+  /** The last revision that the backend has confirmed, or null before the first. */
+  publishedRevision: z
+    .object({
+      seq: z.number(),
+      status: z.enum(MATCH_STATUSES),
+      publishedAtMs: z.number(),
+    })
+    .nullable(),
+  /** The user stopped sharing, and the backend has not confirmed it yet. */
+  isStopRequested: z.boolean(),
+  /** The last request failed and will be retried. */
+  isRetrying: z.boolean(),
+});
 
-const initialState: SharingState = {};
+/** A spectator session that this phone publishes to. */
+export type Share = z.infer<typeof shareSchema>;
+
+export const storedSharingSchema = z.object({
+  /** At most one for each match. */
+  shares: z.array(shareSchema),
+});
+
+export type SharingState = z.infer<typeof storedSharingSchema>;
+
+const initialState: SharingState = {shares: []};
 
 export const sharingSlice = createSlice({
   name: 'sharing',
   initialState,
-  reducers: {},
+  reducers: {
+    shareStarted(state, {payload}: PayloadAction<Share>) {
+      state.shares = state.shares.filter(
+        share => share.matchId !== payload.matchId,
+      );
+      state.shares.push(payload);
+    },
+    shareUpdated(
+      state,
+      {payload}: PayloadAction<{code: string; changes: Partial<Share>}>,
+    ) {
+      state.shares = state.shares.map(share =>
+        share.code === payload.code ? {...share, ...payload.changes} : share,
+      );
+    },
+    shareStopRequested(state, {payload}: PayloadAction<{code: string}>) {
+      const share = state.shares.find(({code}) => code === payload.code);
+      if (share) {
+        share.isStopRequested = true;
+      }
+    },
+    shareRemoved(state, {payload}: PayloadAction<{code: string}>) {
+      state.shares = state.shares.filter(({code}) => code !== payload.code);
+    },
+  },
+  extraReducers: builder => builder.addCase(signedOut, () => initialState),
+  selectors: {
+    selectShares: state => state.shares,
+  },
 });
 
+export const {shareStarted, shareUpdated, shareStopRequested, shareRemoved} =
+  sharingSlice.actions;
+export const {selectShares} = sharingSlice.selectors;
+
+interface SharingRootState {
+  account: AccountState;
+  sharing: SharingState;
+}
+
+/** A share is active while the user is signed in and has not stopped it. */
+function selectActiveShares(state: SharingRootState): Share[] {
+  return selectIsSignedIn(state)
+    ? selectShares(state).filter(share => !share.isStopRequested)
+    : [];
+}
+
 export function selectIsMatchShared(
-  _state: unknown,
-  _matchId: string,
+  state: SharingRootState,
+  matchId: string,
 ): boolean {
-  return false;
+  return selectActiveShares(state).some(share => share.matchId === matchId);
+}
+
+/** Returns when the last active share expires, or null when there is none. */
+export function selectSharingExpiryMs(state: SharingRootState): number | null {
+  const expiryTimesMs = selectActiveShares(state).map(
+    share => share.expiresAtMs,
+  );
+  return expiryTimesMs.length === 0 ? null : Math.max(...expiryTimesMs);
+}
+
+/** True while a share cannot continue until the user signs in again. */
+export function selectIsSharingPaused(state: SharingRootState): boolean {
+  return (
+    !selectIsSignedIn(state) &&
+    selectShares(state).some(share => !share.isStopRequested)
+  );
 }

@@ -1,7 +1,60 @@
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 
+import {Button} from '../../components/Button';
+import {CodeInput} from '../../components/CodeInput';
+import {Illustration} from '../../components/Illustration';
 import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {useTranslator} from '../../i18n/TranslatorContext';
+import type {StackSceneProps} from '../../navigation/routes';
+import {styles} from './styles';
+import {useFollowMatchViewModel} from './useFollowMatchViewModel';
+import {useIsKeyboardVisible} from './useIsKeyboardVisible';
 
-export function FollowMatchScene(): ReactElement {
-  return <Screen title="FollowMatch" />;
+export function FollowMatchScene({
+  navigation,
+}: StackSceneProps<'FollowMatch'>): ReactElement {
+  const {translate} = useTranslator();
+  const {code, failure, changeCode, followAction} = useFollowMatchViewModel();
+  const isKeyboardVisible = useIsKeyboardVisible();
+
+  return (
+    <Screen
+      title={translate('follow.title')}
+      onBack={navigation.goBack}
+      footer={
+        <Button
+          label={translate('follow.codeEntry.submit')}
+          isBusy={followAction.isBusy}
+          onPress={followAction.run}
+        />
+      }>
+      {/* Without the illustration, the code and its error fit above the keyboard. */}
+      {!isKeyboardVisible && <Illustration name="court" />}
+      <View style={styles.intro}>
+        <Text role="heading" preset="headline" align="center">
+          {translate('follow.codeEntry.title')}
+        </Text>
+        <Text preset="label" color="textSecondary" align="center">
+          {translate('follow.codeEntry.message')}
+        </Text>
+      </View>
+      <CodeInput
+        label={translate('follow.codeEntry.label')}
+        value={code}
+        onChangeText={changeCode}
+        onSubmitEditing={() => followAction.run()}
+        error={failure?.title}
+        errorHint={failure?.hint}
+        autoFocus
+        autoCapitalize="characters"
+        autoComplete="off"
+        // This keyboard has a digit row, and no composing text for the normalization to corrupt.
+        keyboardType="visible-password"
+        returnKeyType="go"
+        submitBehavior="submit"
+      />
+    </Screen>
+  );
 }

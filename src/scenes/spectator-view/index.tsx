@@ -1,7 +1,23 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 
-import {Screen} from '../../components/Screen';
+import type {StackSceneProps} from '../../navigation/routes';
+import {MatchLoader} from './MatchLoader';
 
-export function SpectatorViewScene(): ReactElement {
-  return <Screen title="SpectatorView" />;
+export function SpectatorViewScene({
+  route,
+  navigation,
+}: StackSceneProps<'SpectatorView'>): ReactElement {
+  const {code} = route.params;
+  const [retryCount, setRetryCount] = useState(0);
+
+  return (
+    <MatchLoader
+      // A second link changes `code` on the same screen. The key discards the previous match.
+      key={`${code}:${retryCount}`}
+      code={code}
+      onRetry={() => setRetryCount(retryCount + 1)}
+      onEnterCode={() => navigation.popTo('FollowMatch')}
+      onBack={navigation.goBack}
+    />
+  );
 }

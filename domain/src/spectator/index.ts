@@ -1,0 +1,3 @@
+export * from './liveMatch';
+export * from './matchProgress';
+export * from './typedCode';

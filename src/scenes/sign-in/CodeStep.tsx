@@ -1,0 +1,85 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {Button} from '../../components/Button';
+import {CodeInput} from '../../components/CodeInput';
+import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {useTranslator} from '../../i18n/TranslatorContext';
+import {StepIntro} from './StepIntro';
+import {styles} from './styles';
+import {TextLink} from './TextLink';
+import {useCodeStepViewModel} from './useCodeStepViewModel';
+
+interface CodeStepProps {
+  email: string;
+  onChangeEmail: () => void;
+  onSignedIn: () => void;
+  onBack: () => void;
+}
+
+export function CodeStep({
+  email,
+  onChangeEmail,
+  onSignedIn,
+  onBack,
+}: CodeStepProps): ReactElement {
+  const {translate} = useTranslator();
+  const viewModel = useCodeStepViewModel(email, onSignedIn);
+  const {isVerifying, failure, resendDelaySeconds, resendAction} = viewModel;
+  const isResendDelayed = resendDelaySeconds > 0;
+
+  return (
+    <Screen
+      title={translate('account.signIn')}
+      onBack={onBack}
+      footer={
+        viewModel.isCodeComplete && (
+          <Button
+            label={translate(
+              isVerifying ? 'account.codeStep.verifying' : 'common.retry',
+            )}
+            isBusy={isVerifying}
+            onPress={viewModel.resubmitCode}
+          />
+        )
+      }>
+      <StepIntro
+        icon="email-outline"
+        title={translate('account.codeStep.title')}>
+        {translate('account.codeStep.sentTo')}{' '}
+        <Text preset="bodyStrong">{email}</Text>.{' '}
+        {translate('account.codeStep.validity')}
+      </StepIntro>
+      <CodeInput
+        label={translate('account.codeStep.label')}
+        value={viewModel.code}
+        onChangeText={viewModel.changeCode}
+        error={failure?.title}
+        errorHint={failure?.hint}
+        autoFocus
+        autoComplete="one-time-code"
+        inputMode="numeric"
+        returnKeyType="done"
+      />
+      <View style={styles.links}>
+        <TextLink
+          label={
+            isResendDelayed
+              ? translate('account.codeStep.resendCountdown', {
+                  seconds: resendDelaySeconds,
+                })
+              : translate('account.codeStep.resend')
+          }
+          isDisabled={isResendDelayed || resendAction.isBusy || isVerifying}
+          onPress={resendAction.run}
+        />
+        <TextLink
+          label={translate('account.codeStep.changeEmail')}
+          isDisabled={isVerifying}
+          onPress={onChangeEmail}
+        />
+      </View>
+    </Screen>
+  );
+}

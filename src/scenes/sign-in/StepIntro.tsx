@@ -1,0 +1,33 @@
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {useIsNarrowScreen} from '../../components/hooks/useIsNarrowScreen';
+import type {IconName} from '../../components/Icon';
+import {IconTile} from '../../components/IconTile';
+import {Text} from '../../components/Text';
+import {styles} from './styles';
+
+interface StepIntroProps {
+  icon: IconName;
+  title: string;
+  children: ReactNode;
+}
+
+/** A small phone omits the icon, so that the field fits above the keyboard. */
+export function StepIntro({
+  icon,
+  title,
+  children,
+}: StepIntroProps): ReactElement {
+  const isNarrowScreen = useIsNarrowScreen();
+
+  return (
+    <View style={styles.intro}>
+      {!isNarrowScreen && <IconTile icon={icon} size="large" />}
+      <Text role="heading" preset="display">
+        {title}
+      </Text>
+      <Text color="textSecondary">{children}</Text>
+    </View>
+  );
+}
