@@ -23,30 +23,45 @@ interface WatchState {
 const RESOURCE_DIRECTORY = path.join(__dirname, '../../wear/app/src/main/res');
 
 /** Each name has 12 characters, the watch's limit. */
-const LONG_NAMES = {sideAName: 'Mamen & Juan', sideBName: 'Marcos 'Maximiliano W'.slice(0, 12) Ana'};
+const LONG_NAMES = {sideAName: 'Mamen & Juan', sideBName: 'Marcos & Ana'};
 
 const VARIANTS = [
-  {language: 'en', size: 'Large', valuesDirectory: 'values', adaptMatch: (match: SampleMatch) => match},
+  {
+    language: 'en',
+    size: 'Large',
+    valuesDirectory: 'values',
+    adaptMatch: (match: SampleMatch) => match,
+  },
   {
     language: 'es',
     size: 'Small',
     valuesDirectory: 'values-es',
-    adaptMatch: (match: SampleMatch) => ({...(match.sets ? lengthenMatch(match) : match), ...LONG_NAMES}),
+    adaptMatch: (match: SampleMatch) => ({
+      ...(match.sets ? lengthenMatch(match) : match),
+      ...LONG_NAMES,
+    }),
   },
 ] as const;
 
 const openMenu: Step = watch => watch.swipeScreen('left');
 const goBack: Step = watch => watch.swipeScreen('right');
-const scrollToEnd: Step = watch => watch.screen.evaluate(screen => screen.scrollTo(0, screen.scrollHeight));
+const scrollToEnd: Step = watch =>
+  watch.screen.evaluate(screen => screen.scrollTo(0, screen.scrollHeight));
 const scrollToMiddle: Step = watch =>
-  watch.screen.evaluate(screen => screen.scrollTo(0, (screen.scrollHeight - screen.clientHeight) / 2));
-const enterAmbientMode: Step = (_watch, page) => page.getByRole('button', {name: 'Ambient'}).click();
+  watch.screen.evaluate(screen =>
+    screen.scrollTo(0, (screen.scrollHeight - screen.clientHeight) / 2),
+  );
+const enterAmbientMode: Step = (_watch, page) =>
+  page.getByRole('button', {name: 'Ambient'}).click();
 
 const RUNNING: SampleMatch = {sets: '6-4 2-1', points: 'AAB', firstServer: 'B'};
 const WON: SampleMatch = {sets: '7-6(5) 6-3', sideBName: 'Javi & Marta'};
 const MENU_STEPS = ['resume', openMenu];
 
-function defineScoreboard(match: SampleMatch, expectedText: string): WatchState {
+function defineScoreboard(
+  match: SampleMatch,
+  expectedText: string,
+): WatchState {
   return {match, steps: ['resume'], expectedText};
 }
 
@@ -54,69 +69,169 @@ const STATES: Record<string, WatchState> = {
   'home-empty': {expectedText: 'new_match'},
   'home-result': {match: WON, expectedText: 'outcome_letter_win'},
   'home-resume': {match: RUNNING, expectedText: 'resume'},
-  'home-replace': {match: RUNNING, steps: ['new_match'], expectedText: 'replace_message'},
-  'home-replace-no-points': {match: {}, steps: ['new_match'], expectedText: 'replace_message_no_points'},
+  'home-replace': {
+    match: RUNNING,
+    steps: ['new_match'],
+    expectedText: 'replace_message',
+  },
+  'home-replace-no-points': {
+    match: {},
+    steps: ['new_match'],
+    expectedText: 'replace_message_no_points',
+  },
 
   setup: {steps: ['new_match'], expectedText: 'start'},
-  'setup-middle': {steps: ['new_match', 'sport', scrollToMiddle], expectedText: 'doubles'},
+  'setup-middle': {
+    steps: ['new_match', 'sport', scrollToMiddle],
+    expectedText: 'doubles',
+  },
   'setup-end': {steps: ['new_match', scrollToEnd], expectedText: 'deuce_mode'},
-  'setup-name': {match: WON, steps: ['new_match', 'side_b_name'], expectedText: 'side_b_name'},
-  'setup-keyboard': {steps: ['new_match', 'side_a_name', 'type_name'], expectedText: 'done'},
-  'setup-best-of': {steps: ['new_match', 'best_of'], expectedText: 'best_of_one'},
-  'setup-set-type': {steps: ['new_match', 'set_type'], expectedText: 'set_type_short'},
-  'setup-final-set': {steps: ['new_match', 'final_set'], expectedText: 'final_set_full_detail'},
-  'setup-deuce': {steps: ['new_match', 'deuce_mode'], expectedText: 'golden_point'},
+  'setup-name': {
+    match: WON,
+    steps: ['new_match', 'side_b_name'],
+    expectedText: 'side_b_name',
+  },
+  'setup-keyboard': {
+    steps: ['new_match', 'side_a_name', 'type_name'],
+    expectedText: 'done',
+  },
+  'setup-best-of': {
+    steps: ['new_match', 'best_of'],
+    expectedText: 'best_of_one',
+  },
+  'setup-set-type': {
+    steps: ['new_match', 'set_type'],
+    expectedText: 'set_type_short',
+  },
+  'setup-final-set': {
+    steps: ['new_match', 'final_set'],
+    expectedText: 'final_set_full_detail',
+  },
+  'setup-deuce': {
+    steps: ['new_match', 'deuce_mode'],
+    expectedText: 'golden_point',
+  },
 
   score: defineScoreboard(RUNNING, 'serve_left'),
   'score-start': defineScoreboard({}, 'scoring_hint'),
   'score-advantage': defineScoreboard({points: 'AAABBBA'}, 'advantage_label'),
   'score-break-point': defineScoreboard({points: 'AAABBBB'}, 'break_point'),
-  'score-golden-point': defineScoreboard({sport: 'padel', sets: '4-3', points: 'AAABBB'}, 'golden_point'),
-  'score-match-point': defineScoreboard({sets: '6-4 5-3', points: 'AAA'}, 'match_point'),
+  'score-golden-point': defineScoreboard(
+    {sport: 'padel', sets: '4-3', points: 'AAABBB'},
+    'golden_point',
+  ),
+  'score-match-point': defineScoreboard(
+    {sets: '6-4 5-3', points: 'AAA'},
+    'match_point',
+  ),
   'score-swap-ends': defineScoreboard({sets: '3-2'}, 'swap_ends'),
   'score-tiebreak': defineScoreboard({sets: '6-6'}, 'tiebreak'),
-  'score-touch-lock': {match: RUNNING, steps: [...MENU_STEPS, 'touch_lock', goBack], expectedText: 'serve_left'},
-  'score-ambient': {match: RUNNING, steps: ['resume', enterAmbientMode], expectedText: 'games'},
+  'score-touch-lock': {
+    match: RUNNING,
+    steps: [...MENU_STEPS, 'touch_lock', goBack],
+    expectedText: 'serve_left',
+  },
+  'score-ambient': {
+    match: RUNNING,
+    steps: ['resume', enterAmbientMode],
+    expectedText: 'games',
+  },
 
   menu: {match: RUNNING, steps: MENU_STEPS, expectedText: 'undo_detail'},
-  'menu-no-points': {match: {}, steps: MENU_STEPS, expectedText: 'undo_unavailable'},
-  'menu-corrections': {match: {points: 'A'}, steps: [...MENU_STEPS, scrollToMiddle], expectedText: 'change_server'},
-  'menu-end': {match: RUNNING, steps: [...MENU_STEPS, scrollToEnd], expectedText: 'discard'},
-  'menu-end-match': {match: RUNNING, steps: [...MENU_STEPS, 'end_match'], expectedText: 'ending_time_expired'},
-  'menu-who-retired': {match: RUNNING, steps: [...MENU_STEPS, 'end_match', 'ending_retired'], expectedText: 'who_retired'},
-  'menu-discard': {match: RUNNING, steps: [...MENU_STEPS, 'discard'], expectedText: 'discard_message'},
+  'menu-no-points': {
+    match: {},
+    steps: MENU_STEPS,
+    expectedText: 'undo_unavailable',
+  },
+  'menu-corrections': {
+    match: {points: 'A'},
+    steps: [...MENU_STEPS, scrollToMiddle],
+    expectedText: 'change_server',
+  },
+  'menu-end': {
+    match: RUNNING,
+    steps: [...MENU_STEPS, scrollToEnd],
+    expectedText: 'discard',
+  },
+  'menu-end-match': {
+    match: RUNNING,
+    steps: [...MENU_STEPS, 'end_match'],
+    expectedText: 'ending_time_expired',
+  },
+  'menu-who-retired': {
+    match: RUNNING,
+    steps: [...MENU_STEPS, 'end_match', 'ending_retired'],
+    expectedText: 'who_retired',
+  },
+  'menu-discard': {
+    match: RUNNING,
+    steps: [...MENU_STEPS, 'discard'],
+    expectedText: 'discard_message',
+  },
 
-  'result-win': {match: {sets: '7-6(5) 5-3', points: 'AAA'}, steps: ['resume', watch => watch.tapPoints('A')], expectedText: 'outcome_win'},
-  'result-loss': {match: {sets: '4-6 6-3 4-5', points: 'BBB'}, steps: ['resume', watch => watch.tapPoints('B')], expectedText: 'outcome_loss'},
-  'result-draw': {match: {sets: '4-4'}, steps: [...MENU_STEPS, 'end_match', 'ending_time_expired'], expectedText: 'outcome_draw'},
-  'result-abandoned': {match: RUNNING, steps: [...MENU_STEPS, 'end_match', 'ending_abandoned'], expectedText: 'outcome_unfinished'},
+  'result-win': {
+    match: {sets: '7-6(5) 5-3', points: 'AAA'},
+    steps: ['resume', watch => watch.tapPoints('A')],
+    expectedText: 'outcome_win',
+  },
+  'result-loss': {
+    match: {sets: '4-6 6-3 4-5', points: 'BBB'},
+    steps: ['resume', watch => watch.tapPoints('B')],
+    expectedText: 'outcome_loss',
+  },
+  'result-draw': {
+    match: {sets: '4-4'},
+    steps: [...MENU_STEPS, 'end_match', 'ending_time_expired'],
+    expectedText: 'outcome_draw',
+  },
+  'result-abandoned': {
+    match: RUNNING,
+    steps: [...MENU_STEPS, 'end_match', 'ending_abandoned'],
+    expectedText: 'outcome_unfinished',
+  },
 };
 
 /** Returns the text of a string resource, up to its first format specifier. */
 function readString(valuesDirectory: string, resourceName: string): string {
-  const xml = readFileSync(path.join(RESOURCE_DIRECTORY, valuesDirectory, 'strings.xml'), 'utf8');
+  const xml = readFileSync(
+    path.join(RESOURCE_DIRECTORY, valuesDirectory, 'strings.xml'),
+    'utf8',
+  );
   const text = xml.match(`name="${resourceName}">([^<%]+)`)?.[1];
   if (text === undefined) {
-    throw new Error(`${valuesDirectory} has no string with name "${resourceName}"`);
+    throw new Error(
+      `${valuesDirectory} has no string with name "${resourceName}"`,
+    );
   }
   return text;
 }
 
 for (const {language, size, valuesDirectory, adaptMatch} of VARIANTS) {
-  for (const [name, {match, steps = [], expectedText}] of Object.entries(STATES)) {
+  for (const [name, {match, steps = [], expectedText}] of Object.entries(
+    STATES,
+  )) {
     test(`${name} (${language})`, async ({page}) => {
       await page.emulateMedia({reducedMotion: 'reduce'});
       const {phone, watch} = await openPreview(page, {language});
-      await page.getByRole('group', {name: 'Watch size'}).getByText(size).click();
+      await page
+        .getByRole('group', {name: 'Watch size'})
+        .getByText(size)
+        .click();
       if (match) {
         await phone.startWatchMatch(adaptMatch(match));
       }
 
       for (const step of steps) {
-        await (typeof step === 'string' ? watch.tapRows(readString(valuesDirectory, step)) : step(watch, page));
+        await (typeof step === 'string'
+          ? watch.tapRows(readString(valuesDirectory, step))
+          : step(watch, page));
       }
 
-      await expect(watch.screen.getByText(readString(valuesDirectory, expectedText)).first()).toBeInViewport();
+      await expect(
+        watch.screen
+          .getByText(readString(valuesDirectory, expectedText))
+          .first(),
+      ).toBeInViewport();
       await saveScreenshot(watch.screen, `watch/${name}.${language}`, 'allow');
     });
   }

@@ -61,7 +61,7 @@
 .side-count {
   flex-direction: column;
   width: 20cqw;
-  font: 11cqw Nunito-Black;
+  font: 11cqw / 1.1 Nunito-Black;
 
   &.sets {
     translate: -31.5cqw var(--count-y);
