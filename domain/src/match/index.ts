@@ -3,6 +3,7 @@ export * from './earlyEnding';
 export * from './hapticCue';
 export * from './lifecycle';
 export * from './liveState';
+export * from './mainScore';
 export * from './matchOutcome';
 export * from './matchRecord';
 export * from './matchSnapshot';
