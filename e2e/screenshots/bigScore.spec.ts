@@ -21,8 +21,16 @@ definePhoneScreenshot('big-score-portrait', {scenario: 'live'}, openBigScore);
 
 definePhoneScreenshot(
   'big-score-disconnected',
-  {scenario: 'disconnected'},
-  openBigScore,
+  {scenario: 'live'},
+  async context => {
+    await openBigScore(context);
+    await context.phone.setConditions({connectionState: 'disconnected'});
+    await expect(
+      context.page
+        .getByText(context.translate('score.statuses.lastScore'))
+        .last(),
+    ).toBeVisible();
+  },
 );
 
 definePhoneScreenshot(

@@ -6,6 +6,8 @@ import {
 } from '@react-navigation/native';
 import type {ReactElement} from 'react';
 
+import {useSpeechFailureNotice} from '../scenes/common/useSpeechFailureNotice';
+import {useSignInRedirect} from '../scenes/sign-in/useSignInRedirect';
 import {colors} from '../theme';
 import type {StackRoutes} from './routes';
 import {StackNavigator} from './StackNavigator';
@@ -19,6 +21,8 @@ const NAVIGATION_THEME: Theme = {
 export function AppNavigation(): ReactElement {
   const navigationRef = useNavigationContainerRef<StackRoutes>();
   useDeepLinks(navigationRef);
+  useSignInRedirect(navigationRef);
+  useSpeechFailureNotice();
 
   return (
     <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME}>

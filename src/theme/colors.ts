@@ -28,6 +28,8 @@ export const colors = {
   goldSurfaceRaised: '#382C13',
   goldBorder: 'rgba(241, 190, 76, 0.36)',
 
+  /** Fill of a box on a side panel. */
+  panelInset: 'rgba(0, 0, 0, 0.3)',
   sideA: '#E5343B',
   sideB: '#7C808B',
 } as const;

@@ -1,4 +1,4 @@
-import type {Scoreboard, Side} from '@wristpoint/domain';
+import {formatMainScore, type Scoreboard, type Side} from '@wristpoint/domain';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import Svg, {Polygon} from 'react-native-svg';
@@ -7,7 +7,6 @@ import {colors} from '../../theme';
 import {Gradient} from '../Gradient';
 import {ScoreDigits} from '../ScoreDigits';
 import {SetScoreCell} from '../SetScoreCell';
-import {formatPanelScore} from '../SidePanels';
 import {type PanelLayout, POINTS_PANEL_WIDTH_EM} from './calculatePanelLayout';
 import {SideName} from './SideName';
 import {styles} from './styles';
@@ -35,7 +34,7 @@ export function SidePanel({
   );
   const points = (
     <ScoreDigits
-      value={formatPanelScore(scoreboard, side)}
+      value={formatMainScore(scoreboard, side)}
       fontSize={layout.pointsFontSize}
     />
   );

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import type {StyleProp, ViewStyle} from 'react-native';
 import {Icon, type IconName} from '../Icon';
 import {Touchable} from '../Touchable';
 import {styles} from './styles';
@@ -8,18 +9,20 @@ interface IconButtonProps {
   /** The accessibility label. */
   label: string;
   onPress: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function IconButton({
   icon,
   label,
   onPress,
+  style,
 }: IconButtonProps): ReactElement {
   return (
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
-      style={styles.button}>
+      style={[styles.button, style]}>
       <Icon name={icon} />
     </Touchable>
   );

@@ -15,22 +15,27 @@ import {styles} from './styles';
 /** The number of point markers that fit beside the title at 320 dp. */
 const MAX_POINT_MARKER_COUNT = 7;
 
+interface LiveStatisticsCardProps {
+  pointLog: PointLog;
+  /** Shows only the totals. */
+  isFinished?: boolean;
+}
+
 /** Shows the latest points of the game in play, and the totals of the match. */
 export const LiveStatisticsCard = memo(function LiveStatisticsCard({
   pointLog,
-}: {
-  pointLog: PointLog;
-}): ReactElement {
+  isFinished = false,
+}: LiveStatisticsCardProps): ReactElement {
   const {translate} = useTranslator();
   const {A: statisticsA, B: statisticsB} = calculateMatchStatistics(pointLog);
-  const pointWinners = listCurrentGamePointWinners(pointLog).slice(
-    -MAX_POINT_MARKER_COUNT,
-  );
+  const pointWinners = isFinished
+    ? []
+    : listCurrentGamePointWinners(pointLog).slice(-MAX_POINT_MARKER_COUNT);
 
   return (
     <Card>
       <SectionHeader
-        title={translate('score.thisGame')}
+        title={translate(isFinished ? 'score.matchStats' : 'score.thisGame')}
         trailing={
           <View aria-hidden style={styles.markers}>
             {pointWinners.map((side, index) => (

@@ -19,6 +19,8 @@ export {ScreenFocusContext};
 interface ScreenProps extends ScreenHeaderProps {
   /** Set to false when the body is a virtualized list or must fill the screen. */
   isScrollable?: boolean;
+  /** Lifts the limit of `sizes.maxContentWidth`. */
+  isFullWidth?: boolean;
   /** Overrides the padding and gap of the body. */
   contentStyle?: StyleProp<ViewStyle>;
   /** Stays below the body and above the keyboard. */
@@ -28,6 +30,7 @@ interface ScreenProps extends ScreenHeaderProps {
 
 export function Screen({
   isScrollable = true,
+  isFullWidth = false,
   contentStyle,
   footer,
   children,
@@ -51,7 +54,9 @@ export function Screen({
     <View style={[styles.screen, safeAreaPadding]}>
       <Glow />
       {/* An edge-to-edge window is not resized for the keyboard. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.column, !isFullWidth && styles.limitedWidth]}>
         <ScreenHeader {...headerProps} />
         {isScrollable ? (
           <ScrollView

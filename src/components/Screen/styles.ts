@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {colors, sizes, spacing} from '../../theme';
+import {colors, shadows, sizes, spacing} from '../../theme';
 
 export const styles = StyleSheet.create({
   screen: {flex: 1, backgroundColor: colors.background},
@@ -14,9 +14,9 @@ export const styles = StyleSheet.create({
   column: {
     flex: 1,
     width: '100%',
-    maxWidth: sizes.maxContentWidth,
     alignSelf: 'center',
   },
+  limitedWidth: {maxWidth: sizes.maxContentWidth},
   fill: {flex: 1},
   header: {
     minHeight: sizes.header,
@@ -35,6 +35,8 @@ export const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   footer: {
+    backgroundColor: colors.background,
+    boxShadow: shadows.footer,
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,

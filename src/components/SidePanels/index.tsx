@@ -1,4 +1,9 @@
-import {type Scoreboard, type SideNames, SIDES} from '@wristpoint/domain';
+import {
+  formatMainScore,
+  type Scoreboard,
+  type SideNames,
+  SIDES,
+} from '@wristpoint/domain';
 import type {ReactElement} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {formatSideName} from '../../i18n/sideNames';
@@ -10,10 +15,7 @@ import {Icon} from '../Icon';
 import {ScoreDigits} from '../ScoreDigits';
 import {ServerMarker} from '../ServerMarker';
 import {Text} from '../Text';
-import {formatPanelScore} from './formatPanelScore';
 import {styles} from './styles';
-
-export {formatPanelScore};
 
 const MAX_FONT_SIZE = 96;
 /** At this ratio the widest score, "Ad", fits a panel. */
@@ -55,7 +57,7 @@ export function SidePanels({
             </Text>
           </View>
           <ScoreDigits
-            value={formatPanelScore(scoreboard, side)}
+            value={formatMainScore(scoreboard, side)}
             fontSize={fontSize}
           />
         </View>

@@ -33,6 +33,7 @@ export const live = {
   muteScore: 'Mute',
   share: 'Share with spectators',
   showShareCode: 'Sharing live · Show code',
+  more: 'More',
   endMatch: 'End match',
   endMatchFailed: 'Couldn’t save the result. The match is still here.',
   saved: 'Saved to History',

@@ -39,6 +39,7 @@ export const score = {
     noWinner: 'No winner',
   },
   thisGame: 'This game',
+  matchStats: 'Match stats',
   pointsWon: 'Points won',
   breakPointsWon: 'Break points won',
   accessibility: {

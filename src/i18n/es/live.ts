@@ -31,10 +31,11 @@ export const live: typeof english = {
   lastResult: 'Último resultado',
   onThisPhone: 'En este móvil',
   resumeScoring: 'Seguir anotando',
-  callScore: 'Cantar',
-  muteScore: 'Silenciar',
+  callScore: 'Con voz',
+  muteScore: 'Sin voz',
   share: 'Compartir en directo',
   showShareCode: 'En directo · Ver código',
+  more: 'Más',
   endMatch: 'Terminar partido',
   endMatchFailed:
     'No se ha podido guardar el resultado. El partido sigue aquí.',

@@ -41,6 +41,7 @@ export const score: typeof english = {
     noWinner: 'Sin ganador',
   },
   thisGame: 'Este juego',
+  matchStats: 'Estadísticas del partido',
   pointsWon: 'Puntos ganados',
   breakPointsWon: 'Bolas de break ganadas',
   accessibility: {

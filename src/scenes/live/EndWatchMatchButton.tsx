@@ -7,11 +7,9 @@ import {type ReactElement, useState} from 'react';
 
 import {Button} from '../../components/Button';
 import {EndMatchSheet} from '../../components/EndMatchSheet';
-import {useSnackbar} from '../../components/Snackbar';
-import {useAppDispatch} from '../../features/store/hooks';
-import {useServices} from '../../features/store/ServicesContext';
 import {endWatchMatch} from '../../features/watch-sync/saveWatchMatches';
 import {useTranslator} from '../../i18n/TranslatorContext';
+import {useTryDispatch} from '../common/useTryDispatch';
 
 /** Saves the last known score of a watch that may never reconnect. */
 export function EndWatchMatchButton({
@@ -20,15 +18,12 @@ export function EndWatchMatchButton({
   match: MatchRecord;
 }): ReactElement {
   const {translate} = useTranslator();
-  const {crashReporter} = useServices();
-  const dispatch = useAppDispatch();
-  const showSnackbar = useSnackbar();
+  const tryDispatch = useTryDispatch();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function endMatch(ending: EarlyEnding): void {
-    dispatch(endWatchMatch(match, ending)).catch(error => {
-      crashReporter.reportError(error);
-      showSnackbar({message: translate('live.endMatchFailed')});
+    tryDispatch(endWatchMatch(match, ending), {
+      message: translate('live.endMatchFailed'),
     });
   }
 

@@ -8,16 +8,18 @@ import {
 } from '@wristpoint/domain';
 import type {ReactElement} from 'react';
 
-import {Button} from '../../components/Button';
+import {ListGroup} from '../../components/ListGroup';
+import {ListRow} from '../../components/ListRow';
 import {OutcomeBadge} from '../../components/OutcomeBadge';
 import {ScoreboardCard} from '../../components/ScoreboardCard';
 import {useTranslator} from '../../i18n/TranslatorContext';
 import {useAppNavigation} from '../../navigation/routes';
-import {OtherMatchLinks} from './OtherMatchLinks';
+import {useOtherMatchActions} from './useOtherMatchActions';
 
 export function FinishedMatch({match}: {match: MatchRecord}): ReactElement {
   const {translate} = useTranslator();
   const navigation = useAppNavigation();
+  const {startPhoneMatch, followMatch} = useOtherMatchActions();
 
   return (
     <>
@@ -29,13 +31,17 @@ export function FinishedMatch({match}: {match: MatchRecord}): ReactElement {
         durationText={formatDuration(getDurationMs(match) ?? 0)}
         statusText={translate('live.saved')}
       />
-      <Button
-        variant="secondary"
-        icon="chart-line"
-        label={translate('live.matchDetails')}
-        onPress={() => navigation.navigate('MatchDetail', {matchId: match.id})}
-      />
-      <OtherMatchLinks canStartPhoneMatch />
+      <ListGroup>
+        <ListRow
+          icon="chart-line"
+          label={translate('live.matchDetails')}
+          onPress={() =>
+            navigation.navigate('MatchDetail', {matchId: match.id})
+          }
+        />
+        <ListRow {...startPhoneMatch} />
+        <ListRow {...followMatch} />
+      </ListGroup>
     </>
   );
 }

@@ -10,6 +10,7 @@ import {useAppSelector} from '../../features/store/hooks';
 import {selectConnectionState} from '../../features/watch-sync/watchSyncSlice';
 import {useTranslator} from '../../i18n/TranslatorContext';
 import {useAppNavigation} from '../../navigation/routes';
+import {useOtherMatchActions} from './useOtherMatchActions';
 
 interface NoMatchProps {
   latestResult: MatchRecord | null;
@@ -18,6 +19,7 @@ interface NoMatchProps {
 export function NoMatch({latestResult}: NoMatchProps): ReactElement {
   const {translate} = useTranslator();
   const navigation = useAppNavigation();
+  const {startPhoneMatch, followMatch} = useOtherMatchActions();
   const connectionState = useAppSelector(selectConnectionState);
   const hasNoWatch =
     connectionState === 'not_paired' || connectionState === 'api_unavailable';
@@ -34,17 +36,8 @@ export function NoMatch({latestResult}: NoMatchProps): ReactElement {
           )}
         />
       </Card>
-      <Button
-        icon="gesture-tap"
-        label={translate('live.scoreOnPhone')}
-        onPress={() => navigation.navigate('NewMatch')}
-      />
-      <Button
-        variant="secondary"
-        icon="eye-outline"
-        label={translate('live.followMatch')}
-        onPress={() => navigation.navigate('FollowMatch')}
-      />
+      <Button {...startPhoneMatch} />
+      <Button variant="secondary" {...followMatch} />
       {latestResult && (
         <Section title={translate('live.lastResult')}>
           <MatchCard

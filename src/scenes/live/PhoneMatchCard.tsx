@@ -11,12 +11,12 @@ import {SectionHeader} from '../../components/SectionHeader';
 import {SetTable} from '../../components/SetTable';
 import {formatMatchStage} from '../../i18n/matchStage';
 import {useTranslator} from '../../i18n/TranslatorContext';
-import {useAppNavigation} from '../../navigation/routes';
+import {useOtherMatchActions} from './useOtherMatchActions';
 
 /** The phone's running match, shown below the watch's. */
 export function PhoneMatchCard({match}: {match: MatchRecord}): ReactElement {
   const translator = useTranslator();
-  const navigation = useAppNavigation();
+  const {resumePhoneMatch} = useOtherMatchActions();
   const scoreboard = createScoreboard(getRecordLiveState(match));
 
   return (
@@ -32,12 +32,7 @@ export function PhoneMatchCard({match}: {match: MatchRecord}): ReactElement {
         points={scoreboard.points}
         winner={null}
       />
-      <Button
-        variant="secondary"
-        icon="play"
-        label={translator.translate('live.resumeScoring')}
-        onPress={() => navigation.navigate('PhoneScoring')}
-      />
+      <Button variant="secondary" {...resumePhoneMatch} />
     </Card>
   );
 }

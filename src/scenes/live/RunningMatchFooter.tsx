@@ -1,60 +1,65 @@
-import type {MatchRecord} from '@wristpoint/domain';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
+import {View} from 'react-native';
 
-import {Button} from '../../components/Button';
+import {ActionSheet} from '../../components/ActionSheet';
+import {Button, type ButtonAction} from '../../components/Button';
 import {ButtonRow} from '../../components/ButtonRow';
-import {
-  selectIsSpokenScoreEnabled,
-  spokenScoreToggled,
-} from '../../features/settings/settingsSlice';
-import {selectIsMatchShared} from '../../features/spectator/sharingSlice';
-import {useAppDispatch, useAppSelector} from '../../features/store/hooks';
+import {IconButton} from '../../components/IconButton';
 import {useTranslator} from '../../i18n/TranslatorContext';
-import {useAppNavigation} from '../../navigation/routes';
+import {EndWatchMatchButton} from './EndWatchMatchButton';
+import {styles} from './styles';
+import type {RunningViewModel} from './useLiveViewModel';
+import {useOtherMatchActions} from './useOtherMatchActions';
+import {useRunningMatchActions} from './useRunningMatchActions';
 
 export function RunningMatchFooter({
   match,
-}: {
-  match: MatchRecord;
-}): ReactElement {
+  concurrentMatch,
+  isStale,
+}: RunningViewModel): ReactElement {
   const {translate} = useTranslator();
-  const navigation = useAppNavigation();
-  const dispatch = useAppDispatch();
-  const isSpoken = useAppSelector(selectIsSpokenScoreEnabled);
-  const isShared = useAppSelector(state =>
-    selectIsMatchShared(state, match.id),
-  );
-  const {source} = match;
+  const {openBigScore, toggleSpokenScore, shareMatch} =
+    useRunningMatchActions(match);
+  const {startPhoneMatch, resumePhoneMatch, followMatch} =
+    useOtherMatchActions();
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const isPhoneMatch = match.source === 'phone';
+
+  function listMenuActions(): ButtonAction[] {
+    if (isPhoneMatch) {
+      return [shareMatch, followMatch];
+    }
+    return [concurrentMatch ? resumePhoneMatch : startPhoneMatch, followMatch];
+  }
 
   return (
     <>
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          icon="fullscreen"
-          label={translate('bigScore.title')}
-          onPress={() => navigation.navigate('BigScore', {source})}
-        />
-        <Button
-          variant="secondary"
-          icon={isSpoken ? 'volume-off' : 'volume-high'}
-          label={translate(isSpoken ? 'live.muteScore' : 'live.callScore')}
-          onPress={() => dispatch(spokenScoreToggled(!isSpoken))}
-        />
-      </ButtonRow>
-      {source === 'phone' ? (
-        <Button
-          icon="play"
-          label={translate('live.resumeScoring')}
-          onPress={() => navigation.navigate('PhoneScoring')}
-        />
+      {isStale ? (
+        <EndWatchMatchButton match={match} />
       ) : (
-        <Button
-          icon="broadcast"
-          label={translate(isShared ? 'live.showShareCode' : 'live.share')}
-          onPress={() => navigation.navigate('ShareMatch', {source})}
-        />
+        <ButtonRow>
+          <Button variant="secondary" {...openBigScore} />
+          <Button variant="secondary" {...toggleSpokenScore} />
+        </ButtonRow>
       )}
+      <View style={styles.primaryRow}>
+        <Button
+          {...(isPhoneMatch ? resumePhoneMatch : shareMatch)}
+          style={styles.primaryButton}
+        />
+        <IconButton
+          icon="dots-horizontal"
+          label={translate('live.more')}
+          onPress={() => setIsMenuVisible(true)}
+          style={styles.menuButton}
+        />
+      </View>
+      <ActionSheet
+        isVisible={isMenuVisible}
+        title={translate('live.more')}
+        actions={listMenuActions()}
+        onClose={() => setIsMenuVisible(false)}
+      />
     </>
   );
 }

@@ -23,7 +23,7 @@ export function LiveScene(): ReactElement {
       );
     case 'running':
       return (
-        <LiveScreen footer={<RunningMatchFooter match={viewModel.match} />}>
+        <LiveScreen footer={<RunningMatchFooter {...viewModel} />}>
           <RunningMatch {...viewModel} />
         </LiveScreen>
       );

@@ -4,26 +4,32 @@ import {useNow} from '../../components/hooks/useNow';
 import {selectLatestMatch} from '../../features/matches/latestMatchesSlice';
 import {useGetLatestResultQuery} from '../../features/matches/latestResultQuery';
 import {useAppSelector} from '../../features/store/hooks';
+import {selectIsWatchUnreachable} from '../../features/watch-sync/watchSyncSlice';
 
 const CLOCK_INTERVAL_MS = 10_000;
 /** How long a finished match stays on the scoreboard. */
 const RESULT_DISPLAY_MS = 10 * MS_PER_MINUTE;
 
+export interface RunningViewModel {
+  kind: 'running';
+  match: MatchRecord;
+  /** The phone's match, when `match` is the watch's and both are running. */
+  concurrentMatch: MatchRecord | null;
+  updateAgeMs: number;
+  /** The watch that scores `match` is unreachable. */
+  isStale: boolean;
+}
+
 type LiveViewModel =
   | {kind: 'idle'; latestResult: MatchRecord | null}
   | {kind: 'finished'; match: MatchRecord}
-  | {
-      kind: 'running';
-      match: MatchRecord;
-      /** The phone's match, when `match` is the watch's and both are running. */
-      concurrentMatch: MatchRecord | null;
-      updateAgeMs: number;
-    };
+  | RunningViewModel;
 
 export function useLiveViewModel(): LiveViewModel {
   const nowMs = useNow(CLOCK_INTERVAL_MS);
   const watchMatch = useAppSelector(state => selectLatestMatch(state, 'watch'));
   const phoneMatch = useAppSelector(state => selectLatestMatch(state, 'phone'));
+  const isWatchUnreachable = useAppSelector(selectIsWatchUnreachable);
   const {data: latestResult = null} = useGetLatestResultQuery(undefined);
 
   function getUpdateAgeMs(match: MatchRecord): number {
@@ -35,8 +41,13 @@ export function useLiveViewModel(): LiveViewModel {
     match => match.status === 'in_progress',
   );
   if (runningMatch) {
-    const updateAgeMs = getUpdateAgeMs(runningMatch);
-    return {kind: 'running', match: runningMatch, concurrentMatch, updateAgeMs};
+    return {
+      kind: 'running',
+      match: runningMatch,
+      concurrentMatch,
+      updateAgeMs: getUpdateAgeMs(runningMatch),
+      isStale: runningMatch.source === 'watch' && isWatchUnreachable,
+    };
   }
 
   const [finishedMatch] = matches
