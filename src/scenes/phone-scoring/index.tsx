@@ -1,7 +1,20 @@
 import type {ReactElement} from 'react';
 
-import {Screen} from '../../components/Screen';
+import {selectPhoneMatch} from '../../features/phone-scoring/phoneScoringSlice';
+import {useAppSelector} from '../../features/store/hooks';
+import {MatchResult} from './MatchResult';
+import {RemovedMatch} from './RemovedMatch';
+import {RunningMatch} from './RunningMatch';
 
 export function PhoneScoringScene(): ReactElement {
-  return <Screen title="PhoneScoring" />;
+  const match = useAppSelector(selectPhoneMatch);
+
+  if (match === null) {
+    return <RemovedMatch />;
+  }
+  return match.status === 'in_progress' ? (
+    <RunningMatch match={match} />
+  ) : (
+    <MatchResult match={match} />
+  );
 }
