@@ -4,7 +4,7 @@ import {
   createGamePoints,
   createTestState,
   createTestView,
-} from './testing/createTestView';
+} from '@wristpoint/domain/testing';
 
 function renderPage(page: SpectatorPage, language: Language = 'en') {
   return renderSpectatorPage({

@@ -1,3 +1,4 @@
 export * from './matchAction';
 export * from './testMatch';
 export * from './testPoints';
+export * from './testView';

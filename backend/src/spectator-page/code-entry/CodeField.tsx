@@ -1,11 +1,11 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
-import {SPECTATOR_CODE_LENGTH} from '@wristpoint/domain';
+import {sanitizeTypedCode, SPECTATOR_CODE_LENGTH} from '@wristpoint/domain';
 import type {TargetedEvent, VNode} from 'preact';
 import {useLayoutEffect, useRef, useState} from 'preact/hooks';
 import {useMessages} from '../i18n';
 import {CODE_PARAMETER_NAME} from '../paths';
-import {getRequestedCode, sanitizeTypedCode} from './typedCode';
+import {getRequestedCode} from './getRequestedCode';
 
 interface CodeFieldProps {
   /** The id of the error message. Undefined while there is no error. */

@@ -68,7 +68,7 @@ export const es: typeof en = {
   winner: 'Ganador',
   draw: 'Empate',
   unfinished: 'Sin acabar',
-  outOfTime: 'Fin del tiempo',
+  outOfTime: 'Sin tiempo',
   formatWin: name => `Victoria de ${name}`,
   formatWinByRetirement: name => `Victoria de ${name} por retirada`,
 

@@ -1,4 +1,4 @@
-import {createTestView} from '../testing/createTestView';
+import {createTestView} from '@wristpoint/domain/testing';
 import type {StreamHandlers} from './matchTransport';
 import {subscribeToMatch} from './subscribeToMatch';
 

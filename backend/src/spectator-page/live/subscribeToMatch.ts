@@ -1,5 +1,4 @@
-import type {SpectatorView} from '@wristpoint/domain';
-import type {MatchEvent} from './liveMatch';
+import type {MatchEvent, SpectatorView} from '@wristpoint/domain';
 import type {MatchTransport} from './matchTransport';
 
 const HTTP_NOT_FOUND = 404;

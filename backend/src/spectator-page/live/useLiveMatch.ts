@@ -1,6 +1,10 @@
-import type {SpectatorView} from '@wristpoint/domain';
+import {
+  applyMatchEvent,
+  createLiveMatch,
+  type LiveMatch,
+  type SpectatorView,
+} from '@wristpoint/domain';
 import {useEffect, useReducer} from 'preact/hooks';
-import {applyMatchEvent, createLiveMatch, type LiveMatch} from './liveMatch';
 import {createMatchTransport} from './matchTransport';
 import {subscribeToMatch} from './subscribeToMatch';
 

@@ -1,12 +1,10 @@
 import {
   type BySide,
-  countGamePoints,
   createScoreboard,
   DEFAULT_SIDE_NAMES,
   formatSetScores,
   getSideName,
-  isSetPlayed,
-  type PublishedState,
+  hasPlayStarted,
   replacePlayerName,
   type Scoreboard,
   type Side,
@@ -18,10 +16,6 @@ import type {Messages} from '../i18n';
 /** Joins the parts that have text with a middle dot. */
 export function joinTextParts(parts: (string | null)[]): string {
   return parts.filter(Boolean).join(' · ');
-}
-
-export function hasPlayStarted(state: PublishedState): boolean {
-  return countGamePoints(state) > 0 || state.sets.some(isSetPlayed);
 }
 
 /** Returns both side names, with the defaults "Me" and "Opp" translated. */

@@ -1,11 +1,14 @@
-import {DEFAULT_FORMATS, type SpectatorView} from '@wristpoint/domain';
+import {
+  type ConnectionStatus,
+  DEFAULT_FORMATS,
+  type SpectatorView,
+} from '@wristpoint/domain';
 import {MESSAGES} from '../i18n';
-import type {ConnectionStatus} from '../live/liveMatch';
 import {
   createGamePoints,
   createTestState,
   createTestView,
-} from '../testing/createTestView';
+} from '@wristpoint/domain/testing';
 import {createMatchViewModel} from './matchViewModel';
 
 const SET_TO_A = createGamePoints('AAAAAA');

@@ -1,33 +1,23 @@
 import {
   type BySide,
-  createScoreboard,
+  type ConnectionStatus,
   formatDuration,
+  formatMainScore,
+  getMatchProgress,
+  type LiveMatch,
+  type MatchPhase,
   MS_PER_MINUTE,
-  type PublishedState,
   type Scoreboard,
-  type Side,
-  type SpectatorView,
-  STALE_STATE_AGE_MS,
-  UNPLAYED_SET,
 } from '@wristpoint/domain';
 import type {TagProps} from '../components/Tag';
 import type {Messages} from '../i18n';
-import {
-  type ConnectionStatus,
-  getStateAgeMs,
-  type LiveMatch,
-} from '../live/liveMatch';
 import {
   formatMatchSummary,
   formatResult,
   formatStage,
   getDisplayNames,
-  hasPlayStarted,
   joinTextParts,
 } from './matchText';
-
-/** `disconnected` is a match in progress whose stream is reconnecting or has stopped. */
-type MatchPhase = 'notStarted' | 'live' | 'stale' | 'disconnected' | 'ended';
 
 /** Everything that the score card and the big score draw. */
 export interface MatchViewModel {
@@ -47,29 +37,18 @@ export interface MatchViewModel {
   summary: string;
 }
 
-const ZERO_SCORE_STATE: PublishedState = {
-  matchId: '',
-  seq: 0,
-  ts: 0,
-  sets: [UNPLAYED_SET],
-  currentGamePointsA: 0,
-  currentGamePointsB: 0,
-  inTiebreak: false,
-  server: 'A',
-};
-
 export function createMatchViewModel(
   match: LiveMatch,
   nowMs: number,
   messages: Messages,
 ): MatchViewModel {
   const {view, connection} = match;
-  const stateAgeMs = getStateAgeMs(match, nowMs);
-  const scoreboard = getScoreboard(view);
-  const phase = getPhase(match, scoreboard, stateAgeMs);
+  const {phase, scoreboard, stateAgeMs, durationMs} = getMatchProgress(
+    match,
+    nowMs,
+  );
   const names = getDisplayNames(view, messages);
   const keyPoint = phase === 'disconnected' ? null : scoreboard.keyPoint;
-  const isClockRunning = phase !== 'ended' && connection !== 'stopped';
 
   return {
     phase,
@@ -87,34 +66,10 @@ export function createMatchViewModel(
     ]),
     keyPoint: keyPoint && messages.keyPoints[keyPoint],
     result: formatResult(scoreboard, names, messages),
-    duration: formatMatchDuration(view, isClockRunning ? stateAgeMs : 0),
+    duration: durationMs === null ? null : formatDuration(durationMs),
     updateStatus: formatUpdateStatus(phase, stateAgeMs, messages),
     summary: formatMatchSummary(view, messages),
   };
-}
-
-/** Before the first state is published, the score is 0-0 and the server is unknown. */
-function getScoreboard({state}: SpectatorView): Scoreboard {
-  return state === null
-    ? {...createScoreboard(ZERO_SCORE_STATE), server: null}
-    : createScoreboard(state);
-}
-
-function getPhase(
-  {view, connection}: LiveMatch,
-  scoreboard: Scoreboard,
-  stateAgeMs: number,
-): MatchPhase {
-  if (scoreboard.status !== 'in_progress') {
-    return 'ended';
-  }
-  if (connection !== 'connected') {
-    return 'disconnected';
-  }
-  if (view.state === null || !hasPlayStarted(view.state)) {
-    return 'notStarted';
-  }
-  return stateAgeMs < STALE_STATE_AGE_MS ? 'live' : 'stale';
 }
 
 function getStatusTag(phase: MatchPhase, messages: Messages): TagProps {
@@ -126,31 +81,6 @@ function getStatusTag(phase: MatchPhase, messages: Messages): TagProps {
     default:
       return {tone: 'accent', label: messages.live};
   }
-}
-
-/** The final score is the count of sets won, or the score of the only set played. */
-function formatMainScore(
-  {status, points, setColumns}: Scoreboard,
-  side: Side,
-): string {
-  if (status === 'in_progress') {
-    return points[side];
-  }
-  if (setColumns.length > 1) {
-    return String(setColumns.filter(column => column.winner === side).length);
-  }
-  return String(setColumns[0]?.values[side] ?? 0);
-}
-
-/** `state.ts` and `startedAt` both come from the scoring device's clock. */
-function formatMatchDuration(
-  {state, startedAt}: SpectatorView,
-  elapsedSinceStateMs: number,
-): string | null {
-  if (state === null || startedAt === null) {
-    return null;
-  }
-  return formatDuration(state.ts - Date.parse(startedAt) + elapsedSinceStateMs);
 }
 
 function formatUpdateStatus(

@@ -1,19 +1,7 @@
-import {
-  normalizeSpectatorCode,
-  SPECTATOR_CODE_ALPHABET,
-  SPECTATOR_CODE_LENGTH,
-} from '@wristpoint/domain';
+import {sanitizeTypedCode} from '@wristpoint/domain';
 import {CODE_ENTRY_PATH, CODE_PARAMETER_NAME} from '../paths';
 
 const PERCENT_ESCAPE_PATTERN = /%[0-9a-f]{2}/gi;
-
-/** Reduces typed or pasted text to the characters that the code boxes show. */
-export function sanitizeTypedCode(text: string): string {
-  return Array.from(normalizeSpectatorCode(text))
-    .filter(character => SPECTATOR_CODE_ALPHABET.includes(character))
-    .slice(0, SPECTATOR_CODE_LENGTH)
-    .join('');
-}
 
 /** Returns the code of `/s/<code>` or `/s?code=<code>`, or an empty string for `/s`. */
 export function getRequestedCode(url: URL): string {

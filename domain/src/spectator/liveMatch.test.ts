@@ -1,4 +1,4 @@
-import {createTestState, createTestView} from '../testing/createTestView';
+import {createTestState, createTestView} from '../testing';
 import {applyMatchEvent, createLiveMatch, getStateAgeMs} from './liveMatch';
 
 describe('applyMatchEvent', () => {

@@ -1,17 +1,9 @@
-import {
-  createLiveState,
-  DEFAULT_FORMATS,
-  type LiveState,
-  type SpectatorView,
-} from '@wristpoint/domain';
+import {createLiveState, type LiveState} from '../match';
+import type {SpectatorView} from '../protocol';
+import {DEFAULT_FORMATS} from '../scoring';
 
 const STARTED_AT = '2027-01-08T18:00:00.000Z';
 const LAST_POINT_AT = '2027-01-08T19:24:00.000Z';
-
-/** Returns the points of love games with the given winners: "AB" is "AAAABBBB". */
-export function createGamePoints(gameWinners: string): string {
-  return gameWinners.replace(/[AB]/g, side => side.repeat(4));
-}
 
 /** A best-of-3 tennis match whose last point is 1 h 24 min after the start. */
 export function createTestState(
