@@ -8,6 +8,7 @@ import {
   createFakeAppLifecycle,
   type FakeAppLifecycle,
 } from './fakeAppLifecycle';
+import {createFakeBackButton, type FakeBackButton} from './fakeBackButton';
 import {createFakeBilling, type FakeBilling} from './fakeBilling';
 import {createFakeDeepLinks, type FakeDeepLinks} from './fakeDeepLinks';
 import {
@@ -23,6 +24,7 @@ import {createInMemoryKeyValueStorage} from './inMemoryKeyValueStorage';
 
 export interface FakeServices extends AppServices {
   appLifecycle: FakeAppLifecycle;
+  backButton: FakeBackButton;
   billing: FakeBilling;
   deepLinks: FakeDeepLinks;
   networkMonitor: FakeNetworkMonitor;
@@ -41,6 +43,7 @@ export function createFakeServices(
     config: {appVersion: version, backendUrl: 'http://127.0.0.1'},
     openDatabase: async () => database,
     appLifecycle: createFakeAppLifecycle(),
+    backButton: createFakeBackButton(),
     billing: createFakeBilling(),
     clipboard: {copyText() {}},
     crashReporter: {reportError: error => console.error(error)},

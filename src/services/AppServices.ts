@@ -1,5 +1,6 @@
 import type {AxiosInstance} from 'axios';
 import type {AppLifecycle} from './AppLifecycle';
+import type {BackButton} from './BackButton';
 import type {Billing} from './Billing';
 import type {Clipboard} from './Clipboard';
 import type {CrashReporter} from './CrashReporter';
@@ -34,6 +35,7 @@ export interface AppServices {
   /** Opens the match database. Rejects, and leaves the file alone, when it cannot. */
   openDatabase(): Promise<SqlDatabase>;
   appLifecycle: AppLifecycle;
+  backButton: BackButton;
   billing: Billing;
   clipboard: Clipboard;
   crashReporter: CrashReporter;

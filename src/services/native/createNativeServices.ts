@@ -5,6 +5,7 @@ import NativeBuildConfiguration from '../../specs/NativeBuildConfiguration';
 import NativeWatch from '../../specs/NativeWatch';
 import type {AppServices} from '../AppServices';
 import {appLifecycle} from './appLifecycle';
+import {backButton} from './backButton';
 import {createBilling} from './billing';
 import {clipboard} from './clipboard';
 import {startCrashReporter} from './crashReporter';
@@ -37,6 +38,7 @@ export function createNativeServices(): AppServices {
     config: {appVersion, backendUrl},
     openDatabase,
     appLifecycle,
+    backButton,
     billing: createBilling(NativeBilling, crashReporter),
     clipboard,
     crashReporter,
