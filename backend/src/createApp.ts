@@ -78,11 +78,11 @@ export function createApp(services: BackendServices, options: AppOptions): App {
   expressApp.use(
     disableCaching,
     parseJsonBody,
+    createPublisherRouter(dependencies),
+    createViewerRouter(dependencies),
     createAuthRouter(dependencies),
     createAccountRouter(dependencies),
     createEntitlementRouter(dependencies),
-    createPublisherRouter(dependencies),
-    createViewerRouter(dependencies),
     createPageRouter(dependencies),
     createHealthRouter(dataStore),
     createAssetLinksRouter(options.androidCertFingerprints),

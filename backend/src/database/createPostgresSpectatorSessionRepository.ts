@@ -9,6 +9,7 @@ const nextVersion = sql`${sessions.version} + 1`;
 export function createPostgresSpectatorSessionRepository(
   database: NodePgDatabase,
 ): SpectatorSessionRepository {
+  // These two run for every published state, so they are prepared once.
   const activeSessionQuery = database
     .select()
     .from(sessions)
@@ -19,6 +20,21 @@ export function createPostgresSpectatorSessionRepository(
       ),
     )
     .prepare('find_active_spectator_session');
+  const stateUpdate = database
+    .update(sessions)
+    .set({
+      state: sql`${sql.placeholder('state')}`,
+      revisionRank: sql`${sql.placeholder('revisionRank')}`,
+      stateUpdatedAt: sql`${sql.placeholder('now')}`,
+      version: nextVersion,
+    })
+    .where(
+      and(
+        eq(sessions.code, sql.placeholder('code')),
+        lt(sessions.revisionRank, sql.placeholder('revisionRank')),
+      ),
+    )
+    .prepare('update_spectator_state');
 
   return {
     async insert(session) {
@@ -48,12 +64,7 @@ export function createPostgresSpectatorSessionRepository(
 
     async updateStateIfNewer(code, state, now) {
       const revisionRank = getRevisionRank(state);
-      await database
-        .update(sessions)
-        .set({state, revisionRank, stateUpdatedAt: now, version: nextVersion})
-        .where(
-          and(eq(sessions.code, code), lt(sessions.revisionRank, revisionRank)),
-        );
+      await stateUpdate.execute({code, state, revisionRank, now});
     },
 
     async delete(code) {

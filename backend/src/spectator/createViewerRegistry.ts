@@ -1,26 +1,21 @@
-import type {SpectatorView} from '@wristpoint/domain';
+import {SHARING_STOPPED_EVENT} from '@wristpoint/domain';
 import type {BackendServices} from '../BackendServices';
 import {createSpectatorView} from './createSpectatorView';
+import {encodeEvent, type EventStream} from './eventStream';
 import type {SpectatorSession} from './SpectatorSessionRepository';
 
 const RETRY_INTERVAL_MS = 1000;
 
-export interface Viewer {
-  sendView(view: SpectatorView): void;
-  sendSharingStopped(): void;
-  disconnect(): void;
-}
-
-interface Subscription {
-  viewer: Viewer;
-  /** The last session version sent to `viewer`, or 0. */
+interface Viewer {
+  stream: EventStream;
+  /** The last session version sent to `stream`, or 0. */
   sentVersion: number;
 }
 
 /** Keeps the viewers connected to this instance up to date. */
 export interface ViewerRegistry {
   /** Sends the current view and each later one. Returns a function that unsubscribes. */
-  subscribe(code: string, viewer: Viewer): () => void;
+  subscribe(code: string, stream: EventStream): () => void;
   /** Disconnects every viewer, so that it reconnects to another instance. */
   close(): void;
 }
@@ -30,29 +25,29 @@ export function createViewerRegistry({
   logger,
 }: BackendServices): ViewerRegistry {
   const {spectatorSessions, sessionChanges} = dataStore;
-  const subscriptionsByCode = new Map<string, Set<Subscription>>();
+  const viewersByCode = new Map<string, Set<Viewer>>();
   const failedCodes = new Set<string>();
 
-  function subscribe(code: string, viewer: Viewer): () => void {
-    const subscription = {viewer, sentVersion: 0};
-    const subscriptions = subscriptionsByCode.get(code) ?? new Set();
-    subscriptionsByCode.set(code, subscriptions.add(subscription));
+  function subscribe(code: string, stream: EventStream): () => void {
+    const viewer = {stream, sentVersion: 0};
+    const viewers = viewersByCode.get(code) ?? new Set();
+    viewersByCode.set(code, viewers.add(viewer));
     // The read follows the registration, so no change can fall between the two.
     void refreshViewers(code);
-    return () => unsubscribe(code, subscription);
+    return () => unsubscribe(code, viewer);
   }
 
-  function unsubscribe(code: string, subscription: Subscription): void {
-    const subscriptions = subscriptionsByCode.get(code);
-    subscriptions?.delete(subscription);
-    if (subscriptions?.size === 0) {
-      subscriptionsByCode.delete(code);
+  function unsubscribe(code: string, viewer: Viewer): void {
+    const viewers = viewersByCode.get(code);
+    viewers?.delete(viewer);
+    if (viewers?.size === 0) {
+      viewersByCode.delete(code);
     }
   }
 
   async function refreshViewers(code: string): Promise<void> {
     failedCodes.delete(code);
-    if (!subscriptionsByCode.has(code)) {
+    if (!viewersByCode.has(code)) {
       return;
     }
     try {
@@ -69,30 +64,29 @@ export function createViewerRegistry({
   }
 
   function broadcastSession(session: SpectatorSession): void {
-    const view = createSpectatorView(session);
-    for (const subscription of subscriptionsByCode.get(session.code) ?? []) {
+    const event = encodeEvent('message', createSpectatorView(session));
+    for (const viewer of viewersByCode.get(session.code) ?? []) {
       // Concurrent reads can complete out of order.
-      if (session.version > subscription.sentVersion) {
-        subscription.sentVersion = session.version;
-        subscription.viewer.sendView(view);
+      if (session.version > viewer.sentVersion) {
+        viewer.sentVersion = session.version;
+        viewer.stream.write(event);
       }
     }
   }
 
   function broadcastSharingStopped(code: string): void {
-    subscriptionsByCode
-      .get(code)
-      ?.forEach(({viewer}) => viewer.sendSharingStopped());
+    const event = encodeEvent(SHARING_STOPPED_EVENT, {});
+    viewersByCode.get(code)?.forEach(({stream}) => stream.write(event));
     disconnectViewers(code);
   }
 
   function disconnectViewers(code: string): void {
-    subscriptionsByCode.get(code)?.forEach(({viewer}) => viewer.disconnect());
-    subscriptionsByCode.delete(code);
+    viewersByCode.get(code)?.forEach(({stream}) => stream.end());
+    viewersByCode.delete(code);
   }
 
   function refreshAllViewers(): void {
-    [...subscriptionsByCode.keys()].forEach(refreshViewers);
+    [...viewersByCode.keys()].forEach(refreshViewers);
   }
 
   sessionChanges.on('changed', refreshViewers);
@@ -108,7 +102,7 @@ export function createViewerRegistry({
       clearInterval(retryTimer);
       sessionChanges.off('changed', refreshViewers);
       sessionChanges.off('reconnected', refreshAllViewers);
-      [...subscriptionsByCode.keys()].forEach(disconnectViewers);
+      [...viewersByCode.keys()].forEach(disconnectViewers);
     },
   };
 }

@@ -2,7 +2,7 @@ import {Router} from 'express';
 import type {SessionLookup} from './createSessionLookup';
 import {createSpectatorView} from './createSpectatorView';
 import type {ViewerRegistry} from './createViewerRegistry';
-import {openEventStream} from './openEventStream';
+import {openEventStream} from './eventStream';
 
 interface Dependencies {
   lookUpSession: SessionLookup;
@@ -27,8 +27,8 @@ export function createViewerRouter({
       // The viewer disconnected during the look-up, so `close` will not fire again.
       return;
     }
-    const viewer = await openEventStream(request, response);
-    const unsubscribe = viewerRegistry.subscribe(code, viewer);
+    const stream = openEventStream(response);
+    const unsubscribe = viewerRegistry.subscribe(code, stream);
     response.once('close', unsubscribe);
   });
 
