@@ -38,6 +38,10 @@ export function listAllResults(database: Database): Promise<MatchRecord[]> {
   );
 }
 
+export async function hasResults(database: Database): Promise<boolean> {
+  return (await countResults(database, {historyLimit: 1})) > 0;
+}
+
 export async function countResults(
   database: Database,
   filter: HistoryFilter,

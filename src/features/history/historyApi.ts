@@ -1,7 +1,7 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 
 import type {HistoryFilter} from '../../data/sqlite/historyFilter';
-import {countResults} from '../../data/sqlite/historyRepository';
+import {countResults, hasResults} from '../../data/sqlite/historyRepository';
 import {
   type HistoryCursor,
   type HistoryPage,
@@ -14,6 +14,10 @@ export type {HistoryFilter};
 
 const historyApi = databaseApi.injectEndpoints({
   endpoints: build => ({
+    hasResults: build.query<boolean, undefined>({
+      queryFn: (_argument, {dispatch}) => queryDatabase(dispatch, hasResults),
+      providesTags: ['History'],
+    }),
     /** Includes the results that the free limit hides. */
     countResults: build.query<number, undefined>({
       queryFn: (_argument, {dispatch}) =>
@@ -46,6 +50,7 @@ const historyApi = databaseApi.injectEndpoints({
 });
 
 export const {
+  useHasResultsQuery,
   useCountResultsQuery,
   useReadHistoryInfiniteQuery,
   useLookUpMatchQuery,

@@ -1,4 +1,5 @@
 export const history = {
+  list: 'Matches',
   sportFilter: 'Sport',
   allSports: 'All',
   won: {one: '%{count} won', other: '%{count} won'},

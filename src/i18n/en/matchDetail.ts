@@ -8,7 +8,6 @@ export const matchDetail = {
       'Biggest lead in points: %{nameA} %{leadA}, %{nameB} %{leadB}',
   },
   statistics: {
-    title: 'Match stats',
     servePoints: 'Points won on serve',
     decidingPoints: {
       golden: 'Golden points won',

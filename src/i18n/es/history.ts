@@ -1,6 +1,7 @@
 import type {history as english} from '../en/history';
 
 export const history: typeof english = {
+  list: 'Partidos',
   sportFilter: 'Deporte',
   allSports: 'Todos',
   won: {one: '%{count} ganado', other: '%{count} ganados'},

@@ -11,7 +11,6 @@ export const matchDetail: typeof english = {
       'Mayor ventaja en puntos: %{nameA} %{leadA}, %{nameB} %{leadB}',
   },
   statistics: {
-    title: 'Estadísticas del partido',
     servePoints: 'Puntos ganados al saque',
     decidingPoints: {
       golden: 'Puntos de oro ganados',

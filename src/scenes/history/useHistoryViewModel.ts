@@ -1,7 +1,7 @@
 import {listSearchTerms, type Sport} from '@wristpoint/domain';
 import {useState} from 'react';
 
-import {useCountResultsQuery} from '../../features/history/historyApi';
+import {useHasResultsQuery} from '../../features/history/historyApi';
 import {useHiddenMatchCount} from '../../features/history/useHiddenMatchCount';
 import {selectAccessRules} from '../../features/premium/accessRules';
 import {useAppSelector} from '../../features/store/hooks';
@@ -31,8 +31,7 @@ export function useHistoryViewModel(): HistoryViewModel {
   const navigation = useAppNavigation();
   const {translate} = useTranslator();
   const {historyLimit} = useAppSelector(selectAccessRules);
-  const {data: resultCount} = useCountResultsQuery(undefined);
-  const hiddenMatchCount = useHiddenMatchCount();
+  const {data: hasResults} = useHasResultsQuery(undefined);
   const [sport, setSport] = useState<Sport>();
   const search = useSearch();
   const list = useMatchList({
@@ -46,9 +45,10 @@ export function useHistoryViewModel(): HistoryViewModel {
       },
     },
   });
+  const hiddenMatchCount = useHiddenMatchCount();
 
   return {
-    isHistoryEmpty: resultCount === 0,
+    isHistoryEmpty: hasResults === false,
     list,
     search,
     sport,

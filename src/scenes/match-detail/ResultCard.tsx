@@ -30,17 +30,19 @@ export function ResultCard({match}: {match: MatchRecord}): ReactElement {
     <Card variant="hero">
       <View style={styles.row}>
         <OutcomeBadge outcome={getMatchOutcome(match)} />
-        <Text preset={headerPreset} color="textSecondary" style={styles.fill}>
-          {joinDetails([
-            translator.translate(`score.sports.${match.sport}`),
-            formatMatchDate(match, 'weekdayTime', translator),
-          ])}
-        </Text>
-        {durationMs !== null && (
+        <View style={styles.resultDetails}>
           <Text preset={headerPreset} color="textSecondary">
-            {formatDuration(durationMs)}
+            {joinDetails([
+              translator.translate(`score.sports.${match.sport}`),
+              formatMatchDate(match, 'weekdayTime', translator),
+            ])}
           </Text>
-        )}
+          {durationMs !== null && (
+            <Text preset={headerPreset} color="textSecondary">
+              {formatDuration(durationMs)}
+            </Text>
+          )}
+        </View>
       </View>
       <SetTable
         size="detail"

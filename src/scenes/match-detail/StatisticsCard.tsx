@@ -27,7 +27,7 @@ export function StatisticsCard({match}: {match: MatchRecord}): ReactElement {
 
   return (
     <Card>
-      <SectionHeader title={translate('matchDetail.statistics.title')} />
+      <SectionHeader title={translate('score.matchStats')} />
       <View style={styles.legend}>
         {SIDES.map(side => (
           <LegendItem

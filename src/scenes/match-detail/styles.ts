@@ -4,9 +4,16 @@ import {colors, radii, spacing} from '../../theme';
 
 export const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  fill: {flex: 1},
   sideA: {backgroundColor: colors.sideA},
   sideB: {backgroundColor: colors.sideB},
+
+  resultDetails: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 
   momentumCard: {gap: spacing.sm, paddingBottom: spacing.md},
   setLabels: {flexDirection: 'row', marginTop: spacing.xs},

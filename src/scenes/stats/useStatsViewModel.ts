@@ -4,7 +4,7 @@ import {useState} from 'react';
 
 import {
   reloadHistory,
-  useCountResultsQuery,
+  useHasResultsQuery,
 } from '../../features/history/historyApi';
 import {selectAccessRules} from '../../features/premium/accessRules';
 import {useReadStatisticsQuery} from '../../features/statistics/statisticsApi';
@@ -47,20 +47,20 @@ export function useStatsViewModel(): StatsViewModel {
 
 function useStatsState(monthCount: number | null): StatsState {
   const {canViewStats} = useAppSelector(selectAccessRules);
-  const countQuery = useCountResultsQuery(undefined);
+  const hasResultsQuery = useHasResultsQuery(undefined);
   const statisticsQuery = useReadStatisticsQuery(
     {lastMonth: dayjs().format('YYYY-MM'), monthCount},
     {skip: !canViewStats},
   );
   const statistics = statisticsQuery.data;
 
-  if (countQuery.isError || statisticsQuery.isError) {
+  if (hasResultsQuery.isError || statisticsQuery.isError) {
     return {kind: 'failed'};
   }
-  if (countQuery.data === 0) {
+  if (hasResultsQuery.data === false) {
     return {kind: 'empty'};
   }
-  if (countQuery.data !== undefined && !canViewStats) {
+  if (hasResultsQuery.data && !canViewStats) {
     return {kind: 'locked'};
   }
   if (statistics === undefined) {

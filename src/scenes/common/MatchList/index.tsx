@@ -52,6 +52,7 @@ export function MatchList({
     <SectionList
       ref={listRef}
       role="list"
+      aria-label={translate('history.list')}
       sections={list.sections}
       keyExtractor={match => match.id}
       renderSectionHeader={({section}) => <MonthHeader tally={section.tally} />}
@@ -65,6 +66,7 @@ export function MatchList({
       ListFooterComponent={footersByStatus[list.status]}
       ListFooterComponentStyle={styles.footer}
       onEndReached={list.loadNextPage}
+      onEndReachedThreshold={2}
       stickySectionHeadersEnabled={false}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
