@@ -46,7 +46,6 @@ function waitForShutdownSignal(): Promise<NodeJS.Signals> {
 }
 
 runServer().catch((error: Error) => {
-  // A refused connection to a host with several addresses has an empty `message`.
-  console.error(error.message || error);
+  console.error(error.message);
   process.exit(1);
 });

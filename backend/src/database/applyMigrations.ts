@@ -10,13 +10,25 @@ const MIGRATION_LOCK_ID = 1_530_400;
 export async function applyMigrations(
   clientConfig: ClientConfig,
 ): Promise<void> {
-  const client = new Client(clientConfig);
-  await client.connect();
+  const client = await connectClient(clientConfig);
   try {
     await client.query('SELECT pg_advisory_lock($1)', [MIGRATION_LOCK_ID]);
     await migrate(drizzle(client), {migrationsFolder: MIGRATIONS_DIRECTORY});
   } finally {
     // Closing the connection releases the lock.
     await client.end();
+  }
+}
+
+async function connectClient(clientConfig: ClientConfig): Promise<Client> {
+  const client = new Client(clientConfig);
+  try {
+    await client.connect();
+    return client;
+  } catch (cause) {
+    throw new Error(
+      `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${cause})`,
+      {cause},
+    );
   }
 }

@@ -49,7 +49,7 @@ export function openEventStream(response: ServerResponse): EventStream {
     keepAliveTimer.refresh();
   }
 
-  response.writeHead(200, RESPONSE_HEADERS);
+  response.writeHead(200, RESPONSE_HEADERS).flushHeaders();
   write(`retry: ${RECONNECT_DELAY_MS}\n\n`);
   return {write, end: () => response.end()};
 }
