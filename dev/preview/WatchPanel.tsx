@@ -38,7 +38,7 @@ export function WatchPanel({
           onChange={setSize}
         />
       </header>
-      <div className="watch-stage">
+      <div className="watch-stage" data-testid="watch">
         <Watch
           watch={watch}
           diameterDp={DIAMETERS_DP[size]}

@@ -15,7 +15,8 @@ export interface Scenario {
   isDatabaseFailing?: boolean;
 }
 
-const PREMIUM_SEASON = {isPremium: true, history: SEASON};
+/** Omits today's result, which a finished `MATCH_POINT` would seem to duplicate. */
+const MATCH_DAY = {isPremium: true, history: SEASON.slice(1)};
 
 const MATCH_POINT: SampleMatch = {
   ...JAVI_AND_MARTA,
@@ -26,22 +27,22 @@ const MATCH_POINT: SampleMatch = {
 
 export const SCENARIOS = {
   fresh: {label: 'Fresh install'},
-  season: {label: 'Season, Premium', ...PREMIUM_SEASON},
+  season: {label: 'Season, Premium', isPremium: true, history: SEASON},
   'season-free': {label: 'Season, free', history: SEASON},
-  live: {label: 'Match point', ...PREMIUM_SEASON, watchMatch: MATCH_POINT},
+  live: {label: 'Match point', ...MATCH_DAY, watchMatch: MATCH_POINT},
   tiebreak: {
     label: 'Tiebreak',
-    ...PREMIUM_SEASON,
+    ...MATCH_DAY,
     watchMatch: {...CARLOS, sets: '4-6 6-6', points: 'AABABBA'},
   },
   finished: {
     label: 'Just finished',
-    ...PREMIUM_SEASON,
+    ...MATCH_DAY,
     watchMatch: {...MATCH_POINT, points: 'ABABAA'},
   },
   disconnected: {
     label: 'Watch disconnected',
-    ...PREMIUM_SEASON,
+    ...MATCH_DAY,
     watchMatch: MATCH_POINT,
     idleMinutes: 4,
     connectionState: 'disconnected',
@@ -51,7 +52,7 @@ export const SCENARIOS = {
   'api-unavailable': {label: 'No Wear API', connectionState: 'api_unavailable'},
   'long-names': lengthenScenario({
     label: 'Long names, five sets',
-    ...PREMIUM_SEASON,
+    ...MATCH_DAY,
     watchMatch: MATCH_POINT,
   }),
   'database-error': {label: 'Database fails to open', isDatabaseFailing: true},

@@ -232,7 +232,11 @@ for (const {language, size, valuesDirectory, adaptMatch} of VARIANTS) {
           .getByText(readString(valuesDirectory, expectedText))
           .first(),
       ).toBeInViewport();
-      await saveScreenshot(watch.screen, `watch/${name}.${language}`, 'allow');
+      await saveScreenshot(
+        page.getByTestId('watch'),
+        `watch/${name}.${language}`,
+        'allow',
+      );
     });
   }
 }

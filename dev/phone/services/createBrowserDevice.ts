@@ -9,6 +9,10 @@ import {
   createFakeAppLifecycle,
   type FakeAppLifecycle,
 } from '../../services/fakeAppLifecycle';
+import {
+  createFakeBackButton,
+  type FakeBackButton,
+} from '../../services/fakeBackButton';
 import {createFakeDeepLinks} from '../../services/fakeDeepLinks';
 import type {FakeServices} from '../../services/fakeServices';
 import {createFakeTokenStore} from '../../services/fakeTokenStore';
@@ -56,6 +60,7 @@ export function createBrowserDevice(
     config: {appVersion: version, backendUrl: import.meta.env.BACKEND_URL},
     openDatabase: () => openBrowserDatabase(storage, conditions),
     appLifecycle: createPageLifecycle(),
+    backButton: createEscapeKeyBackButton(),
     billing: createBrowserBilling(conditions),
     crashReporter: {reportError: error => console.error(error)},
     deepLinks: createFakeDeepLinks(link),
@@ -83,6 +88,17 @@ function adaptDeviceStorage(storage: DeviceStorage): KeyValueStorage {
     setItem: async (key, value) => storage.setItem(key, value),
     removeItem: async key => storage.removeItem(key),
   };
+}
+
+/** Listens in the capture phase, because a focused TextInput stops key events. */
+function createEscapeKeyBackButton(): FakeBackButton {
+  const backButton = createFakeBackButton();
+  document.addEventListener(
+    'keydown',
+    event => event.key === 'Escape' && backButton.pressBack(),
+    {capture: true},
+  );
+  return backButton;
 }
 
 /** The app resumes whenever its page becomes visible. */

@@ -1,5 +1,8 @@
 import type {ReactElement} from 'react';
 
+/** Captures a score such as "7-6(5)" or "40–40". */
+const SCORE_PATTERN = /(\S*\d[-–]\d\S*)/;
+
 interface RowText {
   label: string;
   detail?: string;
@@ -73,8 +76,19 @@ export function ChoiceRow({
 function RowLabel({label, detail}: RowText): ReactElement {
   return (
     <span className="row-label">
-      <span>{label}</span>
-      {detail && <small>{detail}</small>}
+      <span>{keepScoresUnbroken(label)}</span>
+      {detail && <small>{keepScoresUnbroken(detail)}</small>}
     </span>
   );
+}
+
+/** A browser would break the line after the dash of a score. */
+function keepScoresUnbroken(text: string): ReactElement[] {
+  return text.split(SCORE_PATTERN).map((part, index) => (
+    <span
+      key={index}
+      className={SCORE_PATTERN.test(part) ? 'no-wrap' : undefined}>
+      {part}
+    </span>
+  ));
 }

@@ -16,7 +16,7 @@
   &[data-side='B'] {
     --name-y: 37.5cqw;
     --points-y: 20cqw;
-    --count-y: 15.5cqw;
+    --count-y: 14cqw;
   }
 
   &[aria-disabled='false']:active {
@@ -60,15 +60,15 @@
 
 .side-count {
   flex-direction: column;
-  width: 20cqw;
-  font: 11cqw / 1.1 Nunito-Black;
+  width: 19cqw;
+  font: 11cqw Nunito-Black;
 
   &.sets {
-    translate: -31.5cqw var(--count-y);
+    translate: -31cqw var(--count-y);
   }
 
   &.games {
-    translate: 31.5cqw var(--count-y);
+    translate: 31cqw var(--count-y);
   }
 
   .fitted-text {

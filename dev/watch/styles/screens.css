@@ -122,6 +122,10 @@
   }
 }
 
+.no-wrap {
+  white-space: nowrap;
+}
+
 .radio {
   flex: none;
   width: 20px;
@@ -217,5 +221,7 @@
 
   button {
     --icon-size: 16px;
+
+    gap: 2px;
   }
 }
