@@ -3,7 +3,7 @@ import {FlexWidget} from 'react-native-android-widget';
 
 import {colors} from '../theme';
 import {styles} from './styles';
-import type {WidgetLayout} from './widgetLayout';
+import {getScoreLayout, type WidgetLayout} from './widgetLayout';
 import type {WidgetRow} from './widgetRows';
 import {WidgetText} from './WidgetText';
 
@@ -18,7 +18,14 @@ export function ResultRow({
   layout,
   hasDivider,
 }: ResultRowProps): ReactElement {
-  const isScoreInline = row.score.length <= layout.maxInlineScoreLength;
+  const {isInline, fontSize} = getScoreLayout(row.score, layout);
+  const scoreText = (
+    <WidgetText
+      text={row.score}
+      font={isInline ? 'black' : 'bold'}
+      fontSize={fontSize}
+    />
+  );
 
   return (
     <FlexWidget style={{width: 'match_parent', height: layout.rowHeight}}>
@@ -44,20 +51,18 @@ export function ResultRow({
             font="extraBold"
             fontSize={layout.titleFontSize}
           />
-          <WidgetText
-            text={isScoreInline ? row.details : row.score}
-            font={isScoreInline ? 'semiBold' : 'extraBold'}
-            fontSize={layout.detailsFontSize}
-            color="textSecondary"
-          />
+          {isInline ? (
+            <WidgetText
+              text={row.details}
+              font="semiBold"
+              fontSize={layout.detailsFontSize}
+              color="textSecondary"
+            />
+          ) : (
+            scoreText
+          )}
         </FlexWidget>
-        {isScoreInline && (
-          <WidgetText
-            text={row.score}
-            font="black"
-            fontSize={layout.scoreFontSize}
-          />
-        )}
+        {isInline && scoreText}
       </FlexWidget>
     </FlexWidget>
   );

@@ -11,8 +11,14 @@ export interface WidgetLayout {
   detailsFontSize: number;
   scoreFontSize: number;
   rowHeight: number;
-  /** A score with more characters is drawn below the title, instead of the details. */
-  maxInlineScoreLength: number;
+  /** The width that a row's title and score share. */
+  textWidth: number;
+}
+
+interface ScoreLayout {
+  /** False when the score is drawn below the title, instead of the details. */
+  isInline: boolean;
+  fontSize: number;
 }
 
 export const HEADER_HEIGHT_DP = 36;
@@ -20,8 +26,8 @@ export const VERTICAL_PADDING_DP = 4;
 
 const MIN_REGULAR_ROW_HEIGHT_DP = 42;
 const MIN_TITLE_WIDTH_DP = 92;
-/** The mean width of a score's characters in Nunito, as a fraction of the font size. */
-const SCORE_CHARACTER_WIDTH_RATIO = 0.5;
+/** The mean width of a score's characters in Nunito. */
+const SCORE_CHARACTER_WIDTH_EM = 0.5;
 
 const REGULAR_METRICS = {
   padding: spacing.lg,
@@ -52,11 +58,19 @@ export function getWidgetLayout({widthDp, heightDp}: WidgetSize): WidgetLayout {
 
   const textWidth =
     widthDp - 2 * metrics.padding - metrics.badgeSize - 2 * spacing.sm;
-  const scoreCharacterWidth =
-    metrics.scoreFontSize * SCORE_CHARACTER_WIDTH_RATIO;
-  const maxInlineScoreLength = Math.floor(
-    (textWidth - MIN_TITLE_WIDTH_DP) / scoreCharacterWidth,
-  );
 
-  return {...metrics, hasHeader, rowHeight, maxInlineScoreLength};
+  return {...metrics, hasHeader, rowHeight, textWidth};
+}
+
+/** Estimates the width of `score`, because a widget cannot measure its text. */
+export function getScoreLayout(
+  score: string,
+  {textWidth, scoreFontSize, detailsFontSize}: WidgetLayout,
+): ScoreLayout {
+  const widthEm = score.length * SCORE_CHARACTER_WIDTH_EM;
+  if (widthEm * scoreFontSize + MIN_TITLE_WIDTH_DP <= textWidth) {
+    return {isInline: true, fontSize: scoreFontSize};
+  }
+  const maxFontSize = Math.floor(textWidth / widthEm);
+  return {isInline: false, fontSize: Math.min(detailsFontSize, maxFontSize)};
 }

@@ -65,7 +65,7 @@ export const backup = {
     invalid_field: {
       title: 'A match in this backup is damaged',
       message:
-        '“%{fieldPath}” is missing or wrong in match %{matchNumber}. Choose an unedited copy.',
+        'In match %{matchNumber}, “%{fieldPath}” is missing or wrong. Choose an unedited copy.',
     },
     impossible_result: {
       title: 'A result in this backup is impossible',

@@ -6,7 +6,7 @@ export const premium = {
   benefits: {
     history: {
       title: 'Unlimited history',
-      description: 'Go back beyond your last %{limit} matches',
+      description: 'See beyond your last %{limit} matches',
       hiddenMatches: {
         one: '%{count} older match is waiting',
         other: '%{count} older matches are waiting',
@@ -28,7 +28,7 @@ export const premium = {
   checkPayment: 'Check again',
   cancelled: 'Purchase cancelled. You weren’t charged.',
   stillPending: 'Google Play is still waiting for the payment.',
-  unlocked: 'Premium unlocked. Thank you!',
+  unlocked: 'Premium unlocked',
   notices: {
     pending: {
       title: 'Pending',

@@ -5,7 +5,7 @@ export const backup: typeof english = {
   autoBackupNote:
     'Si la copia de seguridad de Android está activada, tus partidos también se guardan en tu cuenta de Google.',
   create: {
-    title: 'Crear copia',
+    title: 'Guardar',
     description:
       'Un archivo con todos tus partidos terminados, sus puntos y tus notas.',
     button: 'Guardar una copia',
@@ -67,7 +67,7 @@ export const backup: typeof english = {
     invalid_field: {
       title: 'La copia tiene un partido dañado',
       message:
-        '«%{fieldPath}» falta o no es válido en el partido %{matchNumber}. Elige una copia sin modificar.',
+        'En el partido %{matchNumber}, «%{fieldPath}» falta o no es válido. Elige una copia sin modificar.',
     },
     impossible_result: {
       title: 'La copia tiene un resultado imposible',

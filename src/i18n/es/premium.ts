@@ -8,7 +8,7 @@ export const premium: typeof english = {
   benefits: {
     history: {
       title: 'Historial ilimitado',
-      description: 'Más allá de tus últimos %{limit} partidos',
+      description: 'Sin el límite de %{limit} partidos',
       hiddenMatches: {
         one: 'Te espera %{count} partido más',
         other: 'Te esperan %{count} partidos más',
@@ -16,15 +16,15 @@ export const premium: typeof english = {
     },
     stats: {
       title: 'Estadísticas',
-      description: 'Victorias, rachas y cara a cara',
+      description: 'Victorias, rachas y rivales',
     },
     spectators: {
       title: 'Modo espectador',
-      description: 'Tu gente te sigue en directo',
+      description: 'Tu marcador, en directo',
     },
     export: {
-      title: 'CSV y copia de seguridad',
-      description: 'Tus partidos, en hoja de cálculo',
+      title: 'Exportación y copias',
+      description: 'CSV para hojas de cálculo',
     },
   },
   buy: 'Comprar por %{price}',
@@ -33,7 +33,7 @@ export const premium: typeof english = {
   checkPayment: 'Volver a comprobar',
   cancelled: 'Compra cancelada. No se te ha cobrado.',
   stillPending: 'Google Play sigue esperando el pago.',
-  unlocked: 'Premium activado. ¡Gracias!',
+  unlocked: 'Premium activado',
   notices: {
     pending: {
       title: 'Pendiente',

@@ -22,7 +22,7 @@ export const widget: typeof english = {
       },
       drag: {
         title: 'Arrástralo a su sitio',
-        description: 'Tira de los bordes para ajustarlo.',
+        description: 'Después, ajusta su tamaño.',
       },
     },
     note: 'Se actualiza tras cada partido, incluso con la app cerrada. Tócalo para abrir el historial.',

@@ -35,7 +35,7 @@ it.each([
   [{reason: 'too_large'}, '50 MB at most'],
   [
     {reason: 'invalid_field', matchIndex: 1, fieldPath: 'startedAt'},
-    '“startedAt” is missing or wrong in match 2',
+    'In match 2, “startedAt” is missing or wrong',
   ],
   [
     {reason: 'impossible_result', matchIndex: 0, fieldPath: ''},

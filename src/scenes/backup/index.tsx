@@ -1,9 +1,11 @@
 import type {ReactElement} from 'react';
 
 import {Button} from '../../components/Button';
+import {Illustration} from '../../components/Illustration';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useTranslator} from '../../i18n/TranslatorContext';
+import {useIsShortScreen} from '../settings/useIsShortScreen';
 import {ActionCard} from './ActionCard';
 import {RestoreResultDialog} from './RestoreResultDialog';
 import {styles} from './styles';
@@ -11,11 +13,13 @@ import {useBackupViewModel} from './useBackupViewModel';
 
 export function BackupScene(): ReactElement {
   const {translate} = useTranslator();
+  const isShortScreen = useIsShortScreen();
   const viewModel = useBackupViewModel();
   const {canExport, backupAction, restoreAction, restoreResult} = viewModel;
 
   return (
     <Screen title={translate('backup.title')} onBack={viewModel.goBack}>
+      {!isShortScreen && <Illustration name="history" />}
       <ActionCard
         icon="tray-arrow-up"
         title={translate('backup.create.title')}

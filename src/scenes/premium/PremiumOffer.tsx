@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Button} from '../../components/Button';
 import {Logo} from '../../components/Logo';
@@ -7,13 +7,11 @@ import {Screen} from '../../components/Screen';
 import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
 import {useTranslator} from '../../i18n/TranslatorContext';
+import {useIsShortScreen} from '../settings/useIsShortScreen';
 import {BenefitList} from './BenefitList';
 import {PurchaseControls} from './PurchaseControls';
 import {styles} from './styles';
 import {usePremiumViewModel} from './usePremiumViewModel';
-
-/** A shorter window omits the logo, so that the benefits are visible without scrolling. */
-const MIN_WINDOW_HEIGHT_WITH_LOGO_DP = 740;
 
 interface PremiumOfferProps {
   isTab?: boolean;
@@ -26,7 +24,7 @@ export function PremiumOffer({
   onClose,
 }: PremiumOfferProps): ReactElement {
   const {translate} = useTranslator();
-  const {height} = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   const viewModel = usePremiumViewModel();
   const {isOwned, hiddenMatchCount} = viewModel;
   const doneButton = onClose && (
@@ -37,12 +35,15 @@ export function PremiumOffer({
     <Screen
       isTab={isTab}
       onClose={onClose}
-      contentStyle={isTab && styles.tabContent}
+      contentStyle={isTab ? styles.tabContent : styles.content}
       footer={isOwned ? doneButton : <PurchaseControls {...viewModel} />}>
       <View style={styles.hero}>
-        {height >= MIN_WINDOW_HEIGHT_WITH_LOGO_DP && <Logo size={84} />}
+        {!isShortScreen && <Logo size={84} />}
         <Tag tone="gold" label={translate('common.premium')} />
-        <Text role="heading" preset="display" align="center">
+        <Text
+          role="heading"
+          preset={isShortScreen ? 'headline' : 'display'}
+          align="center">
           {translate(isOwned ? 'premium.ownedTitle' : 'premium.offerTitle')}
         </Text>
         <Text color="textSecondary" align="center">

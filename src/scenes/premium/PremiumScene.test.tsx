@@ -33,7 +33,7 @@ it('counts the matches that the free limit hides', async () => {
 });
 
 describe('price', () => {
-  it('cannot be accepted while it loads', async () => {
+  it('disables Buy while it loads', async () => {
     const services = await createTestServices();
     jest
       .spyOn(services.billing, 'getPrice')

@@ -1,8 +1,7 @@
 import {useState} from 'react';
 
 import {useSnackbar} from '../../components/Snackbar';
-import {useCountResultsQuery} from '../../features/history/historyApi';
-import {selectAccessRules} from '../../features/premium/accessRules';
+import {useHiddenMatchCount} from '../../features/history/useHiddenMatchCount';
 import {selectPremiumStatus} from '../../features/premium/premiumSlice';
 import {buyPremium, restorePurchase} from '../../features/premium/purchases';
 import {useAppDispatch, useAppSelector} from '../../features/store/hooks';
@@ -28,8 +27,7 @@ export function usePremiumViewModel(): PremiumViewModel {
   const showSnackbar = useSnackbar();
   const {translate} = useTranslator();
   const premiumStatus = useAppSelector(selectPremiumStatus);
-  const {historyLimit} = useAppSelector(selectAccessRules);
-  const {data: resultCount = 0} = useCountResultsQuery(undefined);
+  const hiddenMatchCount = useHiddenMatchCount();
   const {price, reloadPrice} = usePrice();
   const [requestNotice, setRequestNotice] = useState<PurchaseNotice | null>(
     null,
@@ -70,8 +68,7 @@ export function usePremiumViewModel(): PremiumViewModel {
 
   return {
     isOwned: premiumStatus === 'owned',
-    hiddenMatchCount:
-      historyLimit === null ? 0 : Math.max(0, resultCount - historyLimit),
+    hiddenMatchCount,
     price,
     notice: getNotice(),
     buyAction,

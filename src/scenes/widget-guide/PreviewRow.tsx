@@ -27,8 +27,7 @@ export function PreviewRow({
         </Text>
         <Text
           preset={isScoreInline ? 'caption' : 'captionStrong'}
-          color="textSecondary"
-          numberOfLines={1}>
+          color="textSecondary">
           {isScoreInline ? row.details : row.score}
         </Text>
       </View>

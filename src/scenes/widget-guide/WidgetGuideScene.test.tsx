@@ -16,10 +16,11 @@ it('previews the empty widget on a fresh install', async () => {
 
 it('previews the latest results on Retry after a failed query', async () => {
   const app = await renderApp({records: createTestResults(1)});
-  jest
+  const queryRows = jest
     .spyOn(await app.services.openDatabase(), 'queryRows')
-    .mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+    .mockRejectedValue(new Error('SQLITE_IOERR'));
   await openWidgetGuide(app);
+  queryRows.mockRestore();
 
   await app.pressButton('Retry');
 

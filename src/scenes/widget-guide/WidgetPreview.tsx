@@ -6,7 +6,7 @@ import {Wordmark} from '../../components/Logo';
 import {Skeleton} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
 import {useTranslator} from '../../i18n/TranslatorContext';
-import {getWidgetLayout} from '../../widget/widgetLayout';
+import {getScoreLayout, getWidgetLayout} from '../../widget/widgetLayout';
 import type {WidgetRow} from '../../widget/widgetRows';
 import {PreviewRow} from './PreviewRow';
 import {PREVIEW_HEIGHT_DP, styles} from './styles';
@@ -19,14 +19,14 @@ export function WidgetPreview({
 }): ReactElement {
   const {translate} = useTranslator();
   const [widthDp, setWidthDp] = useState(Infinity);
-  const {maxInlineScoreLength} = getWidgetLayout({
+  const layout = getWidgetLayout({
     widthDp,
     heightDp: PREVIEW_HEIGHT_DP,
   });
 
   return (
     <View style={styles.wallpaper}>
-      <Gradient name="sideA" />
+      <Gradient name="sideB" />
       <View
         style={styles.widget}
         onLayout={event => setWidthDp(event.nativeEvent.layout.width)}>
@@ -38,7 +38,7 @@ export function WidgetPreview({
           <PreviewRow
             key={row.matchId}
             row={row}
-            isScoreInline={row.score.length <= maxInlineScoreLength}
+            isScoreInline={getScoreLayout(row.score, layout).isInline}
           />
         ))}
         {rows?.length === 0 && (

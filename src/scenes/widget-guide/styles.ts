@@ -20,6 +20,7 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    paddingVertical: spacing.xs,
     borderTopWidth: 1,
     borderColor: colors.border,
   },
