@@ -23,6 +23,8 @@ async function startServers(): Promise<void> {
       `Cannot start the backend on BACKEND_PORT=${backendPort}: ${error.message}`,
     );
   });
+  process.once('SIGINT', () => backend.close().finally(() => process.exit()));
+
   await startPreviewServer({
     port: previewPort,
     backendUrl: backend.url,

@@ -39,5 +39,6 @@ export default defineConfig({
     },
     url: `${PREVIEW_URL}/phone.html`,
     timeout: 180_000,
+    gracefulShutdown: {signal: 'SIGINT', timeout: 5000},
   },
 });

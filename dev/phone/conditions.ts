@@ -6,7 +6,7 @@ import {
 import type {Observable} from '../common/observable';
 import type {FakeStoreState} from '../services/fakeBilling';
 
-/** `failing` rejects every database call, and `hanging` never settles one. */
+/** `failing` rejects every database call, and `hanging` blocks each until the mode changes. */
 export type DatabaseMode = 'working' | 'failing' | 'hanging';
 
 /** The state of everything outside the app. It survives a reload. */

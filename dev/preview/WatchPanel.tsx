@@ -28,7 +28,7 @@ export function WatchPanel({
   );
 
   return (
-    <section className="panel watch-panel">
+    <section className="panel">
       <header>
         <h2>Watch</h2>
         <SegmentedControl

@@ -206,6 +206,8 @@ function readString(valuesDirectory: string, resourceName: string): string {
   return text;
 }
 
+test.describe.configure({mode: 'parallel'});
+
 for (const {language, size, valuesDirectory, adaptMatch} of VARIANTS) {
   for (const [name, {match, steps = [], expectedText}] of Object.entries(
     STATES,

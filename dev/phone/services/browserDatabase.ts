@@ -5,7 +5,7 @@ import type {SqlDatabase} from '../../../src/services/SqlDatabase';
 import type {DeviceStorage} from '../../common/deviceStorage';
 import {adaptSqlJsConnection} from '../../services/sqlJsDatabase';
 import type {ConditionStore} from '../conditions';
-import {failCall, hangCall} from '../faults';
+import {failCall} from '../faults';
 
 const STORAGE_KEY = 'database';
 
@@ -38,14 +38,21 @@ export async function openBrowserDatabase(
 }
 
 async function injectFault(conditions: ConditionStore): Promise<void> {
-  switch (conditions.getValue().databaseMode) {
-    case 'working':
-      return;
-    case 'failing':
-      return failCall();
-    case 'hanging':
-      return hangCall();
+  while (conditions.getValue().databaseMode === 'hanging') {
+    await waitForChange(conditions);
   }
+  if (conditions.getValue().databaseMode === 'failing') {
+    await failCall();
+  }
+}
+
+function waitForChange(conditions: ConditionStore): Promise<void> {
+  return new Promise(resolve => {
+    const removeListener = conditions.addListener(() => {
+      removeListener();
+      resolve();
+    });
+  });
 }
 
 function encodeBytes(bytes: Uint8Array): string {

@@ -16,8 +16,8 @@ const CONNECTION_LABELS: Record<WatchConnectionState, string> = {
 
 const DATABASE_LABELS: Record<DatabaseMode, string> = {
   working: 'Working',
-  failing: 'Fails',
-  hanging: 'Never responds',
+  failing: 'Failing',
+  hanging: 'Not responding',
 };
 
 export function DeviceControls({phone}: {phone: PhoneHandle}): ReactElement {

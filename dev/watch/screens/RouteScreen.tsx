@@ -15,10 +15,16 @@ import {ResultScreen} from './ResultScreen';
 import {ScoreboardScreen} from './ScoreboardScreen';
 import {SetupScreen} from './SetupScreen';
 
-export function RouteScreen({
-  watch,
-  input,
-}: ScreenProps & {input: ScoreInput}): ReactElement | null {
+interface RouteScreenProps extends ScreenProps {
+  input: ScoreInput;
+}
+
+/** Shows the home screen when the match that the route needs no longer exists. */
+export function RouteScreen(props: RouteScreenProps): ReactElement {
+  return renderRoute(props) ?? <HomeScreen watch={props.watch} />;
+}
+
+function renderRoute({watch, input}: RouteScreenProps): ReactElement | null {
   const {route, runningMatch: match, lastResult} = watch;
 
   switch (route) {
