@@ -79,7 +79,12 @@ export function SpectatorMatch({
         durationText={viewModel.durationText}
         statusText={viewModel.statusText}
       />
-      {pointLog && <LiveStatisticsCard pointLog={pointLog} />}
+      {pointLog && (
+        <LiveStatisticsCard
+          pointLog={pointLog}
+          isFinished={scoreboard.status !== 'in_progress'}
+        />
+      )}
     </Screen>
   );
 }
