@@ -1,3 +1,4 @@
+import {LONG_NAMES} from '../../dev/scenarios/longContent';
 import type {SampleMatch} from '../../dev/scenarios/sampleMatch';
 import type {TranslationKey} from '../../src/i18n/translator';
 import {expect} from '../support/fixtures';
@@ -6,6 +7,7 @@ import {
   definePhoneScreenshot,
   type ScreenshotContext,
 } from '../support/screenshots';
+import {expectText, pressButton} from '../support/translatedControls';
 
 const SINGLES: SampleMatch = {sideBName: 'Carlos', firstServer: 'B'};
 const DOUBLES: SampleMatch = {
@@ -31,16 +33,12 @@ async function openMatch(
 }
 
 async function pressButtons(
-  {page, translate}: ScreenshotContext,
+  context: ScreenshotContext,
   ...labelKeys: TranslationKey[]
 ) {
   for (const key of labelKeys) {
-    await page.getByRole('button', {name: translate(key)}).click();
+    await pressButton(context, key);
   }
-}
-
-function expectText({page, translate}: ScreenshotContext, key: TranslationKey) {
-  return expect(page.getByText(translate(key)).last()).toBeVisible();
 }
 
 function rotatePhone({page}: ScreenshotContext) {
@@ -66,12 +64,27 @@ for (const [name, sample, expectedKey] of [
     {...DOUBLES, sets: '6-6', points: 'ABABAA'},
     'phoneScoring.swapEnds',
   ],
-  ['result-win', WIN, 'live.saved'],
-  ['result-loss', {...SINGLES, sets: '4-6 3-5', points: 'BBBB'}, 'live.saved'],
+  [
+    'super-tiebreak',
+    {
+      ...DOUBLES,
+      ...LONG_NAMES.padel,
+      format: {finalSet: 'super10'},
+      sets: '6-4 6-7(10) [8-8]',
+      points: 'B',
+    },
+    'score.keyPoints.matchPoint',
+  ],
+  ['result-win', WIN, 'phoneScoring.result.details'],
+  [
+    'result-loss',
+    {...SINGLES, sets: '4-6 3-5', points: 'BBBB'},
+    'phoneScoring.result.headlines.loss',
+  ],
   [
     'result-scored',
     {...WIN, sideAName: 'Pablo & Inés', userSide: null},
-    'live.saved',
+    'phoneScoring.result.details',
   ],
 ] as const) {
   definePhoneScreenshot(`scoring-${name}`, {}, async context => {
@@ -93,7 +106,7 @@ definePhoneScreenshot('scoring-landscape', {}, async context => {
 definePhoneScreenshot('scoring-result-landscape', {}, async context => {
   await rotatePhone(context);
   await openMatch(context, WIN);
-  await expectText(context, 'live.saved');
+  await expectText(context, 'phoneScoring.result.details');
 });
 
 for (const [name, labelKeys, expectedKey] of [
@@ -117,7 +130,7 @@ definePhoneScreenshot('scoring-result-undo-expired', {}, async context => {
     'live.endMatch',
     'score.earlyEndings.abandoned',
   );
-  await expectText(context, 'live.saved');
+  await expectText(context, 'phoneScoring.result.details');
   await context.page.clock.fastForward('01:01');
   await expectText(context, 'newMatch.title');
 });
@@ -151,15 +164,17 @@ definePhoneScreenshot(
   },
 );
 
-definePhoneScreenshot(
-  'live-both-matches',
-  {scenario: 'live'},
-  async context => {
-    await openMatch(context, BREAK_POINT);
-    await pressButtons(context, 'common.back');
-    await context.page
-      .getByRole('button', {name: context.translate('live.resumeScoring')})
-      .scrollIntoViewIfNeeded();
-    await expectText(context, 'live.onThisPhone');
-  },
-);
+definePhoneScreenshot('live-both-matches', {}, async context => {
+  await openMatch(context, BREAK_POINT);
+  await context.phone.startWatchMatch({
+    ...DOUBLES,
+    ...context.names,
+    sets: '6-3 2-1',
+    points: 'ABA',
+  });
+  await pressButtons(context, 'common.back');
+  await context.page
+    .getByRole('button', {name: context.translate('live.resumeScoring')})
+    .scrollIntoViewIfNeeded();
+  await expectText(context, 'live.onThisPhone');
+});

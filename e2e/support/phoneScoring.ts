@@ -11,8 +11,8 @@ import {DOUBLE_TAP_TIMEOUT_MS} from '../../src/scenes/phone-scoring/useDoubleTap
 import type {Phone} from './phone';
 import type {ScreenshotContext} from './screenshots';
 
-/** Holds `control` for so long that its release is not the second of a double tap. */
-export function pressOnce(control: Locator) {
+/** Holds `control` for DOUBLE_TAP_TIMEOUT_MS, so that the double tap guard accepts the release. */
+export function pressGuardedControl(control: Locator) {
   return control.click({delay: DOUBLE_TAP_TIMEOUT_MS});
 }
 
@@ -22,7 +22,7 @@ export async function tapPanels(phone: Phone, pointWinners: string) {
     name: /^(Point to|Punto para) /,
   });
   for (const side of pointWinners) {
-    await pressOnce(side === 'A' ? panels.first() : panels.last());
+    await pressGuardedControl(side === 'A' ? panels.first() : panels.last());
   }
 }
 

@@ -17,7 +17,6 @@ async function renderNewMatch(options = {}) {
   return app;
 }
 
-/** Live offers no new match while the phone has a running one; the empty History does. */
 async function renderOverRunningMatch(pointWinners, overrides = {}) {
   const app = await renderAutosavedMatch(pointWinners, overrides);
   await app.openTab('History');

@@ -76,13 +76,6 @@ export function NewMatchScene(): ReactElement {
       </MatchFormatFields>
       <ListGroup>
         <SwitchRow
-          icon="account-multiple-outline"
-          label={translate('newMatch.doubles')}
-          description={translate('newMatch.doublesDescription')}
-          value={draft.isDoubles}
-          onChange={isDoubles => changeDraft({isDoubles})}
-        />
-        <SwitchRow
           icon="eye-outline"
           label={translate('newMatch.notPlaying')}
           description={translate('newMatch.notPlayingDescription')}
@@ -90,6 +83,13 @@ export function NewMatchScene(): ReactElement {
           onChange={isNotPlaying =>
             changeDraft({userSide: isNotPlaying ? null : 'A'})
           }
+        />
+        <SwitchRow
+          icon="account-multiple-outline"
+          label={translate('newMatch.doubles')}
+          description={translate('newMatch.doublesDescription')}
+          value={draft.isDoubles}
+          onChange={isDoubles => changeDraft({isDoubles})}
         />
       </ListGroup>
       {runningMatch && (

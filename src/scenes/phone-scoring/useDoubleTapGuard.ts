@@ -7,9 +7,9 @@ export const DOUBLE_TAP_TIMEOUT_MS = 300;
 type HandlePress = (controlId: string, onPress: () => void) => void;
 
 /**
- * Guards each control separately, so quick taps on different controls all count. After mounting
- * and after an overlay closes, it guards them all: the first tap has changed the screen, and the
- * second lands on whichever control is now under the finger.
+ * Guards each control separately, so quick taps on different controls all count. After
+ * mounting and after an overlay closes, it guards them all: the first tap has changed
+ * the screen, and the second hits whichever control is now at that position.
  */
 export function useDoubleTapGuard(isOverlayOpen = false): HandlePress {
   const lastPressRef = useRef({controlId: '', timeMs: 0});

@@ -17,6 +17,7 @@ import {Text} from '../../../components/Text';
 import {joinDetails} from '../../../i18n/joinDetails';
 import {formatSideName} from '../../../i18n/sideNames';
 import {useTranslator} from '../../../i18n/TranslatorContext';
+import {useIsLandscape} from '../useIsLandscape';
 import {styles} from './styles';
 
 const OUTCOME_ICONS: Record<MatchOutcome, IconName> = {
@@ -38,6 +39,7 @@ interface OutcomeCardProps {
 export function OutcomeCard({record, isSaved}: OutcomeCardProps): ReactElement {
   const translator = useTranslator();
   const {translate} = translator;
+  const isLandscape = useIsLandscape();
   const outcome = getMatchOutcome(record);
   const name =
     record.winner === null
@@ -64,7 +66,7 @@ export function OutcomeCard({record, isSaved}: OutcomeCardProps): ReactElement {
       </View>
       <Divider />
       <SetTable
-        size="detail"
+        size={isLandscape ? 'card' : 'detail'}
         names={record}
         columns={listSetColumns(record.sets, record.status)}
         winner={record.winner}

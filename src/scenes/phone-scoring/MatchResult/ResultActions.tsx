@@ -1,9 +1,12 @@
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 
-import {Button} from '../../../components/Button';
-import {ButtonRow} from '../../../components/ButtonRow';
+import {Button, type ButtonAction} from '../../../components/Button';
+import {useIsNarrowScreen} from '../../../components/hooks/useIsNarrowScreen';
 import {useTranslator} from '../../../i18n/TranslatorContext';
 import {ShareResultButton} from '../../common/ShareResultButton';
+import {useIsLandscape} from '../useIsLandscape';
+import {styles} from './styles';
 import type {MatchResultViewModel} from './useMatchResultViewModel';
 
 export function ResultActions({
@@ -16,31 +19,45 @@ export function ResultActions({
 
   return (
     <>
-      <ButtonRow>
+      <View style={styles.buttonRow}>
         {seconds > 0 ? (
-          <Button
-            variant="secondary"
+          <RowButton
             icon="undo"
             label={translate('phoneScoring.result.undoCountdown', {seconds})}
             onPress={viewModel.reopenMatch}
           />
         ) : (
-          <Button
-            variant="secondary"
+          <RowButton
             icon="plus"
             label={translate('newMatch.title')}
             onPress={viewModel.openNewMatch}
           />
         )}
-        <Button
-          variant="secondary"
+        <RowButton
           icon="chart-line"
           label={translate('phoneScoring.result.details')}
           isDisabled={!viewModel.isSaved}
           onPress={viewModel.openDetails}
         />
-      </ButtonRow>
+      </View>
       <ShareResultButton match={viewModel.record} />
     </>
+  );
+}
+
+function RowButton({
+  icon,
+  ...buttonProps
+}: ButtonAction & {isDisabled?: boolean}): ReactElement {
+  const isNarrowScreen = useIsNarrowScreen();
+  const isLandscape = useIsLandscape();
+
+  return (
+    <Button
+      {...buttonProps}
+      variant="secondary"
+      icon={isNarrowScreen || isLandscape ? undefined : icon}
+      style={styles.button}
+    />
   );
 }

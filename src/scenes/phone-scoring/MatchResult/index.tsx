@@ -37,8 +37,8 @@ export function MatchResult({match}: {match: MatchState}): ReactElement {
           {outcomeCard}
         </View>
         <View style={styles.landscapeColumn}>
-          {statisticsCard}
           {actions}
+          {statisticsCard}
         </View>
       </Screen>
     );

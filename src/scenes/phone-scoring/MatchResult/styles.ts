@@ -16,6 +16,9 @@ export const styles = StyleSheet.create({
     borderColor: colors.goldBorder,
     backgroundColor: colors.goldSurface,
   },
+  buttonRow: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  // Sized by its label, because the countdown does not fit half of a small screen.
+  button: {flexGrow: 1},
   landscapeContent: {flexDirection: 'row'},
   landscapeColumn: {flex: 1, justifyContent: 'space-between', gap: spacing.sm},
 });

@@ -68,7 +68,7 @@ export function StatusLine({match, scoreboard}: StatusLineProps): ReactElement {
         {formatServe(
           match,
           score,
-          tag && isNarrowScreen ? 'short' : 'full',
+          isNarrowScreen ? 'short' : 'full',
           translator,
         )}
       </Text>

@@ -4,10 +4,10 @@ import {View} from 'react-native';
 
 import {Button, type ButtonAction} from '../../../components/Button';
 import {ButtonRow} from '../../../components/ButtonRow';
+import {useIsNarrowScreen} from '../../../components/hooks/useIsNarrowScreen';
 import {IconButton} from '../../../components/IconButton';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
-import {formatMatchStage} from '../../../i18n/matchStage';
 import {useTranslator} from '../../../i18n/TranslatorContext';
 import {MatchMenu} from '../MatchMenu';
 import {SaveFailureBanner} from '../SaveFailureBanner';
@@ -18,9 +18,9 @@ import {styles} from './styles';
 import {useRunningMatchViewModel} from './useRunningMatchViewModel';
 
 export function RunningMatch({match}: {match: MatchState}): ReactElement {
-  const translator = useTranslator();
-  const {translate} = translator;
+  const {translate} = useTranslator();
   const isLandscape = useIsLandscape();
+  const isNarrowScreen = useIsNarrowScreen();
   const viewModel = useRunningMatchViewModel(match);
   const {scoreboard, isShared} = viewModel;
 
@@ -58,17 +58,19 @@ export function RunningMatch({match}: {match: MatchState}): ReactElement {
     <Screen
       isFullWidth
       isScrollable={false}
-      title={formatMatchStage(match.sport, scoreboard, translator)}
+      title={viewModel.title}
       onBack={viewModel.goBack}
-      contentStyle={styles.content}
+      contentStyle={isLandscape && styles.landscapeContent}
       actions={
         <>
-          <Text
-            preset="label"
-            color="textSecondary"
-            style={isLandscape && styles.landscapeDuration}>
-            {viewModel.durationText}
-          </Text>
+          {!isNarrowScreen && (
+            <Text
+              preset="label"
+              color="textSecondary"
+              style={isLandscape && styles.landscapeDuration}>
+              {viewModel.durationText}
+            </Text>
+          )}
           {isLandscape && undoButton}
           {isLandscape && <IconButton {...shareAction} />}
           <IconButton
@@ -77,14 +79,6 @@ export function RunningMatch({match}: {match: MatchState}): ReactElement {
             onPress={viewModel.openMenu}
           />
         </>
-      }
-      footer={
-        !isLandscape && (
-          <ButtonRow>
-            {undoButton}
-            <Button variant="secondary" {...shareAction} />
-          </ButtonRow>
-        )
       }>
       <SaveFailureBanner />
       <View style={styles.fill}>
@@ -95,6 +89,12 @@ export function RunningMatch({match}: {match: MatchState}): ReactElement {
         </View>
         {isLandscape && statusLine}
       </View>
+      {!isLandscape && (
+        <ButtonRow>
+          {undoButton}
+          <Button variant="secondary" {...shareAction} />
+        </ButtonRow>
+      )}
       {viewModel.isMenuOpen && (
         <MatchMenu
           match={match}

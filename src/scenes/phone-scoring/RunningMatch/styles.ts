@@ -3,8 +3,8 @@ import {StyleSheet} from 'react-native';
 import {spacing} from '../../../theme';
 
 export const styles = StyleSheet.create({
-  content: {paddingBottom: spacing.xs},
   fill: {flex: 1},
+  landscapeContent: {paddingBottom: 0},
   landscapePanels: {flexDirection: 'row', gap: spacing.md},
   landscapeDuration: {marginRight: spacing.md},
   statusLine: {

@@ -1,4 +1,10 @@
-import type {Scoreboard, Side, SideNames} from '@wristpoint/domain';
+import {
+  getSideName,
+  type Scoreboard,
+  type Side,
+  type SideNames,
+  SIDES,
+} from '@wristpoint/domain';
 import {type ReactElement, useState} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 
@@ -18,6 +24,8 @@ import {styles} from './styles';
 
 /** The size on a 390 by 844 dp screen, used until the panel is measured. */
 const INITIAL_SIZE: PanelSize = {width: 358, height: 300};
+/** With a longer name, both panels use a smaller font so that it fits two lines. */
+const MAX_LARGE_NAME_LENGTH = 16;
 
 interface ScorePanelProps {
   side: Side;
@@ -42,6 +50,9 @@ export function ScorePanel({
     fontScale,
   );
   const name = formatSideName(names, side, translator);
+  const hasLongName = SIDES.some(
+    anySide => getSideName(names, anySide).length > MAX_LARGE_NAME_LENGTH,
+  );
   const setBoxes = (
     <SetBoxes
       side={side}
@@ -65,7 +76,7 @@ export function ScorePanel({
           />
         )}
         <Text
-          preset={layout.isCompact ? 'bodyStrong' : 'title'}
+          preset={layout.isCompact || hasLongName ? 'bodyStrong' : 'title'}
           style={styles.name}>
           {name}
         </Text>
