@@ -69,6 +69,12 @@ definePhoneScreenshot('share-name-offer', PLAYER, async context => {
   await expectText(context, 'sharing.addName');
 });
 
+definePhoneScreenshot('share-name-sheet', PLAYER, async context => {
+  await startSharing(context);
+  await pressButton(context, 'sharing.addName');
+  await expectText(context, 'settings.userName.title');
+});
+
 definePhoneScreenshot('share-retrying', PLAYER, async context => {
   await startSharing(context);
   await context.phone.setConditions({isOnline: false});
@@ -79,7 +85,7 @@ definePhoneScreenshot('share-retrying', PLAYER, async context => {
 definePhoneScreenshot('share-match-ended', PLAYER, async context => {
   await startSharing(context);
   await context.phone.scoreWatchPoints('A');
-  await expectText(context, 'follow.matchEnded');
+  await expectText(context, 'sharing.matchEnded');
 });
 
 definePhoneScreenshot('share-no-match', PLAYER, async context => {

@@ -3,10 +3,6 @@ import type {Language} from '@wristpoint/domain';
 
 import {renderSpectatorPage} from '../../backend/src/spectator-page';
 import {MESSAGES} from '../../backend/src/spectator-page/i18n';
-import {
-  type DevBackend,
-  startDevBackend,
-} from '../../dev/backend/startDevBackend';
 import type {SampleMatch} from '../../dev/scenarios/sampleMatch';
 import {expect, test} from '../support/fixtures';
 import {
@@ -15,6 +11,7 @@ import {
   SHARED_MATCHES,
 } from '../support/publisher';
 import {saveScreenshot} from '../support/screenshots';
+import {BACKEND_URL} from '../support/servers';
 
 const VARIANTS: {
   name: string;
@@ -26,16 +23,11 @@ const VARIANTS: {
   {name: 'wide', language: 'en', viewport: {width: 1280, height: 720}},
 ];
 
-let backend: DevBackend;
 let publisher: Publisher;
 
-// A separate backend, so that these tests do not unbind the dev purchase from a phone's account.
 test.beforeAll(async () => {
-  backend = await startDevBackend({port: 0});
-  publisher = await createPublisher(backend.url);
+  publisher = await createPublisher(BACKEND_URL);
 });
-
-test.afterAll(() => backend.close());
 
 for (const {name, language, viewport} of VARIANTS) {
   test.describe(`web page (${name})`, () => {
@@ -103,12 +95,12 @@ for (const {name, language, viewport} of VARIANTS) {
     });
 
     test('code-entry', async ({page}) => {
-      await page.goto(backend.url);
+      await page.goto(BACKEND_URL);
       await saveState(page, messages.codeEntry.title);
     });
 
     test('incomplete-code', async ({page}) => {
-      await page.goto(backend.url);
+      await page.goto(BACKEND_URL);
       await page.getByRole('textbox').fill('k7m');
       await page.getByRole('button', {name: messages.followMatch}).click();
       await saveState(page, messages.incompleteCode.title);
@@ -116,7 +108,7 @@ for (const {name, language, viewport} of VARIANTS) {
 
     test('not-found', async ({page, allowConsoleError}) => {
       allowConsoleError(/status of 404/);
-      await page.goto(`${backend.url}/s/K7MQ4Z`);
+      await page.goto(`${BACKEND_URL}/s/K7MQ4Z`);
       await saveState(page, messages.notFound.title);
     });
 
@@ -128,12 +120,12 @@ for (const {name, language, viewport} of VARIANTS) {
         const body = renderSpectatorPage({
           page: {kind},
           language,
-          publicUrl: backend.url,
+          publicUrl: BACKEND_URL,
         });
         await page.route('**/s/*', route =>
           route.fulfill({contentType: 'text/html', body}),
         );
-        await page.goto(`${backend.url}/s/K7MQ4X`);
+        await page.goto(`${BACKEND_URL}/s/K7MQ4X`);
         await saveState(page, messages[kind].title);
       });
     }

@@ -9,7 +9,7 @@ export const follow = {
   incompleteCode: {title: 'Code too short', hint: 'Enter all 6 characters.'},
   notFound: {
     title: 'Code not found',
-    hint: 'Check the code. It stops working after 12 hours.',
+    hint: 'Check the code. It stops working after 12\u00a0hours.',
     action: 'Enter a code',
   },
   reconnecting: {

@@ -2,6 +2,8 @@ export const sharing = {
   title: 'Share with spectators',
   status: 'Sharing',
   untilMatchEnds: 'Until the match ends',
+  matchEnded: 'Match ended',
+  starting: 'Creating your link…',
   qrCode: 'QR code of the link',
   scanHint: 'Scan to follow. No app or account needed.',
   copyLink: 'Copy link',

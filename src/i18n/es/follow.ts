@@ -14,7 +14,7 @@ export const follow: typeof english = {
   },
   notFound: {
     title: 'Código no encontrado',
-    hint: 'Revisa el código. Caduca a las 12 horas.',
+    hint: 'Revisa el código. Caduca a las 12\u00a0horas.',
     action: 'Escribir un código',
   },
   reconnecting: {

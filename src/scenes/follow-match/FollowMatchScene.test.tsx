@@ -57,3 +57,14 @@ it('shows "No connection" while offline', async () => {
 
   expect(await findResponseText('No connection')).toBeVisible();
 });
+
+it('starts empty for another match after sharing has stopped', async () => {
+  await submitCode(code);
+  await findResponseText('15');
+  await spectator.triggerEvent(backend.expireCodes);
+  await findResponseText('Sharing stopped');
+
+  await spectator.pressButton('Follow another match');
+
+  expect(screen.getByLabelText('Match code')).toHaveDisplayValue('');
+});

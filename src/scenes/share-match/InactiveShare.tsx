@@ -1,12 +1,10 @@
 import type {ReactElement} from 'react';
 
 import {EmptyState} from '../../components/EmptyState';
-import {Skeleton} from '../../components/Skeleton';
 import {useTranslator} from '../../i18n/TranslatorContext';
 import {ApiErrorState} from '../common/ApiErrorState';
+import {InvitationSkeleton} from './InvitationSkeleton';
 import type {InactiveShareViewModel} from './useShareMatchViewModel';
-
-const SKELETON_HEIGHTS_DP = [450, 104];
 
 interface InactiveShareProps {
   viewModel: InactiveShareViewModel;
@@ -21,7 +19,7 @@ export function InactiveShare({
 
   switch (viewModel.kind) {
     case 'starting':
-      return <Skeleton heights={SKELETON_HEIGHTS_DP} />;
+      return <InvitationSkeleton />;
     case 'failed':
       return (
         <ApiErrorState

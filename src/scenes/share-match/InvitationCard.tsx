@@ -38,7 +38,7 @@ export function InvitationCard({
         <Tag tone="accent" label={translate('sharing.status')} />
         <Text preset="label" color="textSecondary">
           {translate(
-            hasMatchEnded ? 'follow.matchEnded' : 'sharing.untilMatchEnds',
+            hasMatchEnded ? 'sharing.matchEnded' : 'sharing.untilMatchEnds',
           )}
         </Text>
       </View>

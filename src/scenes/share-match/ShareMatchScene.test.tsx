@@ -12,12 +12,17 @@ import {
   selectShares,
 } from '../../features/spectator/sharingSlice';
 import {setUpTestBackend} from '../../features/spectator/testing/testBackend';
-import {signInRuntime} from '../../features/spectator/testing/testPlayer';
+import {
+  signInRuntime,
+  startSharingRuntime,
+  terminateRuntime,
+} from '../../features/spectator/testing/testPlayer';
 import {
   completeSignInForm,
   findResponseText,
   renderConnectedApp,
 } from '../../features/spectator/testing/testScreens';
+import {renderApp} from '../../testing/renderApp';
 
 const NAME_OFFER_TEXT = 'Show your name instead of “Me”';
 
@@ -186,4 +191,14 @@ describe('while sharing', () => {
 
     expect(await findResponseText('Sharing live · Show code')).toBeVisible();
   });
+});
+
+it('opens Sign in at launch for a stored share without a token', async () => {
+  const {runtime} = await startSharingRuntime(backend, playTestMatch('A'));
+  const services = await terminateRuntime(runtime, backend);
+  await services.tokenStore.deleteToken();
+
+  await renderApp({services});
+
+  expect(screen.getByText(/^Sharing is paused/)).toBeVisible();
 });

@@ -4,6 +4,7 @@ import {colors, radii, sizes, spacing} from '../../theme';
 
 export const styles = StyleSheet.create({
   fill: {flex: 1},
+  qrPlaceholder: {alignItems: 'center', paddingTop: spacing.xxl},
   actions: {gap: spacing.xs, marginBottom: -spacing.sm},
   cardHeader: {
     flexDirection: 'row',
@@ -20,6 +21,7 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.surfaceInverse,
   },
   linkRow: {
+    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: spacing.md,

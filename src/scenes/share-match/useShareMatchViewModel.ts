@@ -40,7 +40,8 @@ export function useShareMatchViewModel(
   );
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const {canShareWithSpectators} = useAppSelector(selectAccessRules);
-  const isSharing = isSignedIn && share !== undefined && !share.isStopRequested;
+  const hasShare = share !== undefined && !share.isStopRequested;
+  const isSharing = hasShare && isSignedIn;
   const [request, setRequest] = useState<StartRequest>({
     kind: isSharing ? 'done' : 'pending',
   });
@@ -75,7 +76,7 @@ export function useShareMatchViewModel(
   if (match !== null && isSharing) {
     return {kind: 'sharing', match, share};
   }
-  if (match?.status !== 'in_progress' && share === undefined) {
+  if (match?.status !== 'in_progress' && !hasShare) {
     return {kind: 'noMatch'};
   }
   if (!canShareWithSpectators) {

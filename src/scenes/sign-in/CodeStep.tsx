@@ -58,7 +58,7 @@ export function CodeStep({
         error={failure?.title}
         errorHint={failure?.hint}
         autoFocus
-        autoComplete="one-time-code"
+        autoComplete="email-otp"
         inputMode="numeric"
         returnKeyType="done"
       />

@@ -10,13 +10,19 @@ export function SpectatorViewScene({
   const {code} = route.params;
   const [retryCount, setRetryCount] = useState(0);
 
+  /** Opens an empty form. The one below this screen, if any, holds the previous code. */
+  function openCodeEntry(): void {
+    navigation.popToTop();
+    navigation.navigate('FollowMatch');
+  }
+
   return (
     <MatchLoader
       // A second link changes `code` on the same screen. The key discards the previous match.
       key={`${code}:${retryCount}`}
       code={code}
       onRetry={() => setRetryCount(retryCount + 1)}
-      onEnterCode={() => navigation.popTo('FollowMatch')}
+      onEnterCode={openCodeEntry}
       onBack={navigation.goBack}
     />
   );

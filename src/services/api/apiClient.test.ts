@@ -1,4 +1,4 @@
-// These responses cannot be provoked from the real backend, which the feature tests use.
+// Covers the handling of arbitrary responses. The feature tests call the real routes.
 import {once} from 'node:events';
 import {createServer} from 'node:http';
 

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 
 import {ConfirmDialog} from '../../../components/ConfirmDialog';
+import {useIsNarrowScreen} from '../../../components/hooks/useIsNarrowScreen';
 import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
 import {useTranslator} from '../../../i18n/TranslatorContext';
@@ -8,6 +9,7 @@ import {useAccountViewModel} from './useAccountViewModel';
 
 export function AccountSection(): ReactElement {
   const {translate} = useTranslator();
+  const isNarrowScreen = useIsNarrowScreen();
   const {
     email,
     isSharing,
@@ -30,13 +32,18 @@ export function AccountSection(): ReactElement {
       </ListGroup>
     );
   }
+  const signOutLabel = translate('account.signOut.label');
+  // A narrow row has no room for an email beside the action.
+  const signOutRowTexts = isNarrowScreen
+    ? {label: signOutLabel, description: email}
+    : {label: email, value: signOutLabel};
+
   return (
     <>
       <ListGroup title={translate('account.title')}>
         <ListRow
           icon="account-outline"
-          label={email}
-          value={translate('account.signOut.label')}
+          {...signOutRowTexts}
           hasChevron={false}
           onPress={() => setDialog('signOut')}
         />
@@ -55,7 +62,7 @@ export function AccountSection(): ReactElement {
             ? 'account.signOut.sharingMessage'
             : 'account.signOut.message',
         )}
-        confirmLabel={translate('account.signOut.label')}
+        confirmLabel={signOutLabel}
         isDestructive={isSharing}
         isBusy={signOutAction.isBusy}
         onConfirm={signOutAction.run}
