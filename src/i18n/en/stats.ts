@@ -14,6 +14,7 @@ export const stats = {
   bestStreak: 'Best streak',
   headToHead: {
     title: 'Head to head',
+    allTime: 'All time',
     recentForm: 'Recent form',
     showMore: 'Show more opponents',
     empty:

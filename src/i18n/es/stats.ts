@@ -16,6 +16,7 @@ export const stats: typeof english = {
   bestStreak: 'Mejor racha',
   headToHead: {
     title: 'Cara a cara',
+    allTime: 'En total',
     recentForm: 'Últimos resultados',
     showMore: 'Ver más rivales',
     empty:

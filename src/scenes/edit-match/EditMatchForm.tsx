@@ -14,6 +14,7 @@ import {Screen} from '../../components/Screen';
 import {TextField} from '../../components/TextField';
 import type {TranslationKey} from '../../i18n/translator';
 import {useTranslator} from '../../i18n/TranslatorContext';
+import {RecentOpponents} from '../new-match/RecentOpponents';
 import {useEditMatchViewModel} from './useEditMatchViewModel';
 
 export function EditMatchForm({match}: {match: MatchRecord}): ReactElement {
@@ -56,6 +57,10 @@ export function EditMatchForm({match}: {match: MatchRecord}): ReactElement {
           onSubmitEditing={() => nextFieldRefs[side].current?.focus()}
         />
       ))}
+      <RecentOpponents
+        names={viewModel.recentOpponents}
+        onSelect={name => changeText('sideBName', name)}
+      />
       <TextField
         ref={notesRef}
         label={translate('matchDetail.notes.title')}

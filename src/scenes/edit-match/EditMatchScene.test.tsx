@@ -77,6 +77,14 @@ it('shows a default name translated', async () => {
   expect(screen.getByLabelText('Tu lado')).toHaveDisplayValue('Yo');
 });
 
+it('fills in a recent opponent', async () => {
+  const app = await editField('Opponent', '');
+
+  await app.pressButton(/Rival 1/);
+
+  expect(screen.getByLabelText('Opponent')).toHaveDisplayValue('Rival 1');
+});
+
 it('limits the notes to 500 characters', async () => {
   await editField('Notes', '🎾'.repeat(501));
 

@@ -10,6 +10,7 @@ import {
   type MatchTexts,
   parseMatchTexts,
 } from '../../features/history/matchTexts';
+import {useListRecentOpponentsQuery} from '../../features/phone-scoring/recentOpponentsQuery';
 import {useTranslator} from '../../i18n/TranslatorContext';
 import {useAppNavigation} from '../../navigation/routes';
 import {useTryDispatch} from '../common/useTryDispatch';
@@ -19,6 +20,8 @@ import {type DiscardPrompt, useDiscardPrompt} from './useDiscardPrompt';
 interface EditMatchViewModel {
   /** As typed. */
   texts: MatchTexts;
+  /** Suggestions for the name of side B. */
+  recentOpponents: string[];
   isSaving: boolean;
   discardPrompt: DiscardPrompt;
   changeText: (field: keyof MatchTexts, text: string) => void;
@@ -32,6 +35,7 @@ export function useEditMatchViewModel(match: MatchRecord): EditMatchViewModel {
   const navigation = useAppNavigation();
   const showSnackbar = useSnackbar();
   const tryDispatch = useTryDispatch();
+  const {data: recentOpponents = []} = useListRecentOpponentsQuery(undefined);
   const [initialTexts] = useState(() => formatMatchTexts(match, translator));
   const [texts, setTexts] = useState(initialTexts);
   const [isSaved, setIsSaved] = useState(false);
@@ -62,6 +66,7 @@ export function useEditMatchViewModel(match: MatchRecord): EditMatchViewModel {
 
   return {
     texts,
+    recentOpponents: match.userSide === 'A' ? recentOpponents : [],
     isSaving: saving.isBusy,
     discardPrompt,
     changeText: (field, text) =>

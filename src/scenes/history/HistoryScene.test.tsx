@@ -134,15 +134,36 @@ it('filters by sport', async () => {
   expect(listOpponentNames()).toEqual(['Rival 2']);
 });
 
-it('loads the next page at the end of the list', async () => {
-  const app = await openHistory({
-    records: createTestResults(31),
-    isPremium: true,
+describe('paging', () => {
+  const options = {records: createTestResults(31), isPremium: true};
+
+  it('loads the next page at the end of the list', async () => {
+    const app = await openHistory(options);
+
+    await showWholeList(app);
+
+    expect(screen.getByText('Rival 31')).toBeVisible();
   });
 
-  await showWholeList(app);
+  it('gives a month that spans two pages one heading', async () => {
+    const app = await openHistory(options);
 
-  expect(screen.getByText('Rival 31')).toBeVisible();
+    await showWholeList(app);
+
+    expect(screen.getAllByText('February 2026')).toHaveLength(1);
+  });
+
+  it('loads a failed page on Retry', async () => {
+    const app = await openHistory(options);
+    const querySpy = await failQueries(app.services);
+    await showWholeList(app);
+    querySpy.mockRestore();
+
+    await app.pressButton('Retry');
+    await showWholeList(app);
+
+    expect(screen.getByText('Rival 31')).toBeVisible();
+  });
 });
 
 describe('search', () => {
@@ -167,6 +188,15 @@ describe('search', () => {
     expect(
       screen.getByText('No name or note here contains “Nadal”.'),
     ).toBeVisible();
+  });
+
+  it('closes on the system Back', async () => {
+    const app = await openHistory({records});
+    await searchHistory(app, 'Nadal');
+
+    await app.triggerEvent(() => app.services.backButton.pressBack());
+
+    expect(screen.getByRole('heading', {name: 'History'})).toBeVisible();
   });
 
   it.each(['Close search', 'Show all matches'])(

@@ -1,6 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
-import {BackHandler} from 'react-native';
+
+import {useServices} from '../../features/store/ServicesContext';
 
 export interface SearchModel {
   isOpen: boolean;
@@ -13,23 +14,16 @@ export interface SearchModel {
 
 /** The system Back closes an open search before it leaves the screen. */
 export function useSearch(): SearchModel {
+  const {backButton} = useServices();
   const [text, setText] = useState<string | null>(null);
   const isOpen = text !== null;
 
   useFocusEffect(
-    useCallback(() => {
-      if (!isOpen) {
-        return;
-      }
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          setText(null);
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [isOpen]),
+    useCallback(
+      () =>
+        isOpen ? backButton.addPressListener(() => setText(null)) : undefined,
+      [backButton, isOpen],
+    ),
   );
 
   return {

@@ -37,7 +37,7 @@ export function MomentumCard({match}: {match: MatchRecord}): ReactElement {
           leadB: Math.abs(Math.min(...leads)),
         })}
         onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-        <MomentumChart leads={leads} sets={sets} width={width} />
+        <MomentumChart key={width} leads={leads} sets={sets} width={width} />
         <View style={styles.setLabels}>
           {sets.map((set, setIndex) => (
             <Text

@@ -9,6 +9,7 @@ import {MatchList} from '../common/MatchList';
 import {RecentForm} from '../common/RecentForm';
 import {WinRateCard} from '../common/WinRateCard';
 import {PremiumOffer} from '../premium/PremiumOffer';
+import {styles} from './styles';
 import {useOpponentMatchesViewModel} from './useOpponentMatchesViewModel';
 
 export function OpponentMatchesScene({
@@ -23,7 +24,15 @@ export function OpponentMatchesScene({
     return <PremiumOffer onClose={goBack} />;
   }
   return (
-    <Screen title={opponentName} onBack={goBack} isScrollable={false}>
+    <Screen
+      title={opponentName}
+      onBack={goBack}
+      isScrollable={false}
+      actions={
+        <Text preset="label" color="textSecondary" style={styles.period}>
+          {translate('stats.headToHead.allTime')}
+        </Text>
+      }>
       <MatchList
         list={list}
         header={

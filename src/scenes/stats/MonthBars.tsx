@@ -7,12 +7,16 @@ import {Text} from '../../components/Text';
 import {formatShortMonth} from '../../i18n/dates';
 import {useTranslator} from '../../i18n/TranslatorContext';
 import {type ColorName, colors, spacing} from '../../theme';
-import {BAR_WIDTH, MAX_BAR_HEIGHT, styles} from './styles';
+import {MAX_BAR_HEIGHT, styles} from './styles';
 
 const BAR_GAP = 3;
-const BAR_PAIR_WIDTH = 2 * BAR_WIDTH + BAR_GAP;
+const MAX_BAR_WIDTH = 22;
+const BAR_TO_MONTH_WIDTH_RATIO = 0.3;
 const COUNT_LABEL_HEIGHT = 22;
 const MAX_LABEL_FONT_SCALE = 1.1;
+
+/** Keeps the bar of a single match from filling the height. */
+const MIN_AXIS_COUNT = 3;
 
 /** The partly visible month shows that the chart scrolls. */
 const MAX_VISIBLE_MONTH_COUNT = 6.5;
@@ -26,14 +30,19 @@ interface MonthBarsProps {
 /** One pair of bars for each month, scrolled to the latest. */
 export function MonthBars({tallies, width}: MonthBarsProps): ReactElement {
   const monthWidth = width / Math.min(tallies.length, MAX_VISIBLE_MONTH_COUNT);
-  const monthGap = monthWidth - BAR_PAIR_WIDTH;
+  const barWidth = Math.min(
+    MAX_BAR_WIDTH,
+    monthWidth * BAR_TO_MONTH_WIDTH_RATIO,
+  );
+  const barPairWidth = 2 * barWidth + BAR_GAP;
+  const monthGap = monthWidth - barPairWidth;
   const hasYearLabels = tallies.length > MONTHS_PER_YEAR;
 
   const bars = tallies.flatMap(({month, won, lost}): barDataItem[] => [
     {
       ...createBar(won, 'win'),
       spacing: BAR_GAP,
-      labelWidth: BAR_PAIR_WIDTH,
+      labelWidth: barPairWidth,
       labelComponent: () => (
         <MonthLabel month={month} hasYearLabels={hasYearLabels} />
       ),
@@ -46,9 +55,12 @@ export function MonthBars({tallies, width}: MonthBarsProps): ReactElement {
       data={bars}
       width={width}
       height={MAX_BAR_HEIGHT}
-      maxValue={Math.max(1, ...tallies.flatMap(({won, lost}) => [won, lost]))}
+      maxValue={Math.max(
+        MIN_AXIS_COUNT,
+        ...tallies.flatMap(({won, lost}) => [won, lost]),
+      )}
       minHeight={2}
-      barWidth={BAR_WIDTH}
+      barWidth={barWidth}
       barBorderTopLeftRadius={spacing.xs}
       barBorderTopRightRadius={spacing.xs}
       initialSpacing={monthGap / 2}

@@ -2,7 +2,6 @@ import {StyleSheet} from 'react-native';
 
 import {colors, radii, spacing} from '../../theme';
 
-export const BAR_WIDTH = 15;
 export const MAX_BAR_HEIGHT = 88;
 
 export const styles = StyleSheet.create({
@@ -14,9 +13,9 @@ export const styles = StyleSheet.create({
   chartCard: {gap: spacing.xs, paddingBottom: spacing.md},
   legend: {flexDirection: 'row', gap: spacing.md},
   chart: {minHeight: MAX_BAR_HEIGHT + 44},
-  barCount: {width: 2 * BAR_WIDTH, marginBottom: 2},
+  barCount: {width: 30, marginBottom: 2},
 
-  tiles: {flexDirection: 'row', gap: spacing.sm},
+  tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   tile: {flex: 1},
   tileCard: {flexGrow: 1, gap: 2, padding: spacing.md},
 

@@ -10,6 +10,9 @@ import {useTranslator} from '../../../i18n/TranslatorContext';
 import {styles} from './styles';
 import {WinRateRing} from './WinRateRing';
 
+/** The most characters that fit beside the ring on a regular screen. */
+const MAX_LINE_LENGTH = 18;
+
 interface WinRateCardProps {
   tally: OutcomeTally;
   /** Rendered below the tally. */
@@ -20,13 +23,14 @@ export function WinRateCard({tally, children}: WinRateCardProps): ReactElement {
   const translator = useTranslator();
   const isNarrowScreen = useIsNarrowScreen();
   const tallyText = formatTally(tally, translator);
+  const hasTwoLines = isNarrowScreen || tallyText.length > MAX_LINE_LENGTH;
 
   return (
     <Card variant="hero" style={styles.card}>
       <WinRateRing winRate={getWinRate(tally)} />
       <View style={styles.details}>
         <Text style={styles.tally}>
-          {isNarrowScreen ? tallyText.replace(' · ', '\n') : tallyText}
+          {hasTwoLines ? tallyText.replace(' · ', '\n') : tallyText}
         </Text>
         {children}
       </View>

@@ -12,7 +12,7 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  winRate: {fontSize: 30, lineHeight: 34},
+  winRate: {lineHeight: 32},
   details: {flex: 1, gap: spacing.sm, paddingLeft: spacing.xs},
   tally: {fontFamily: fonts.black, fontSize: 18, lineHeight: 24},
 });
