@@ -1,7 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {endMatchEarly} from '@wristpoint/domain';
 import {createTestMatchId, playTestMatch} from '@wristpoint/domain/testing';
-import {DeviceEventEmitter} from 'react-native';
 
 import {shareStopRequested} from '../../features/spectator/sharingSlice';
 import {setUpTestBackend} from '../../features/spectator/testing/testBackend';
@@ -150,7 +149,7 @@ describe('following a match', () => {
     await spectator.pressButton('Big score');
 
     await spectator.triggerEvent(() =>
-      DeviceEventEmitter.emit('hardwareBackPress'),
+      spectator.services.backButton.pressBack(),
     );
 
     expect(screen.getByText(code)).toBeVisible();

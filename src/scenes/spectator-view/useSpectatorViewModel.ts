@@ -1,4 +1,3 @@
-import {usePreventRemove} from '@react-navigation/native';
 import {
   formatDuration,
   getMatchProgress,
@@ -14,7 +13,7 @@ import {useNow} from '../../components/hooks/useNow';
 import type {TranslationKey} from '../../i18n/translator';
 import {useTranslator} from '../../i18n/TranslatorContext';
 import {formatUpdateAge} from '../../i18n/updateAge';
-import {useAppNavigation} from '../../navigation/routes';
+import {useBackPress} from '../common/useBackPress';
 import {useKeepScreenOn} from '../common/useKeepScreenOn';
 
 const CLOCK_INTERVAL_MS = 1000;
@@ -39,7 +38,6 @@ interface SpectatorViewModel {
 
 export function useSpectatorViewModel(match: LiveMatch): SpectatorViewModel {
   const translator = useTranslator();
-  const navigation = useAppNavigation();
   const nowMs = useNow(CLOCK_INTERVAL_MS);
   const [isBigScoreOpen, setIsBigScoreOpen] = useState(false);
   const {state} = match.view;
@@ -48,15 +46,7 @@ export function useSpectatorViewModel(match: LiveMatch): SpectatorViewModel {
     [state],
   );
   useKeepScreenOn();
-
-  // The system Back closes the big score. Any other navigation, such as a link, proceeds.
-  usePreventRemove(isBigScoreOpen, ({data: {action}}) => {
-    if (action.type === 'GO_BACK') {
-      setIsBigScoreOpen(false);
-    } else {
-      navigation.dispatch(action);
-    }
-  });
+  useBackPress(isBigScoreOpen, () => setIsBigScoreOpen(false));
 
   const {phase, scoreboard, stateAgeMs, durationMs} = getMatchProgress(
     match,
