@@ -1,4 +1,4 @@
-/* Positions and sizes are those of Region.kt and SidePanels.kt. */
+/* Positions and sizes follow Region.kt and SidePanels.kt. */
 .scoreboard {
   display: grid;
   grid-template-rows: 50% 50%;
@@ -16,7 +16,7 @@
   &[data-side='B'] {
     --name-y: 37.5cqw;
     --points-y: 20cqw;
-    --count-y: 14cqw;
+    --count-y: 16cqw;
   }
 
   &[aria-disabled='false']:active {
@@ -61,7 +61,7 @@
 .side-count {
   flex-direction: column;
   width: 19cqw;
-  font: 11cqw Nunito-Black;
+  font: 11cqw / 1.1 Nunito-Black;
 
   &.sets {
     translate: -31cqw var(--count-y);
