@@ -75,7 +75,7 @@ test('scores, corrects, resumes, shares and finishes a match with no watch', asy
     await tapPanels(phone, 'AA');
 
     await expect(screen.getByRole('button', {name: 'Show code'})).toBeVisible();
-    await expect(spectatorPage.getByRole('status')).toHaveText('15-0');
+    await expect(spectatorPage.getByRole('status')).toHaveText('1-0 · 15-0');
   });
 
   await test.step('finish', async () => {

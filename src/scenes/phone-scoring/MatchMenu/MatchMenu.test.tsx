@@ -39,14 +39,15 @@ it('ignores the second tap of a double tap that closed it', async () => {
 
 describe('Super tiebreak', () => {
   it.each([
-    ['full', 'Tennis · Super tiebreak'],
+    ['full', 'Super tiebreak'],
     ['super10', 'Tennis · Set 3'],
   ])('switches the final set %s to "%s"', async (finalSet, expectedTitle) => {
     const app = await renderMenu(ONE_SET_ALL_POINTS, {format: {finalSet}});
 
     await app.pressControl('switch', 'Super tiebreak');
+    await app.pressButton('Close');
 
-    expect(screen.getByText(expectedTitle)).toBeVisible();
+    expect(screen.getByRole('heading', {name: expectedTitle})).toBeVisible();
   });
 
   it('is not offered after the first point of the final set', async () => {
