@@ -23,7 +23,7 @@ export const SHARED_MATCHES = {
 
 export type Publisher = Awaited<ReturnType<typeof createPublisher>>;
 
-/** Signs in a new account that shares matches through the HTTP API, without a phone. */
+/** Signs in a new premium account that shares matches through the HTTP API, without a phone. */
 export async function createPublisher(backendUrl: string) {
   const client = axios.create({baseURL: backendUrl, proxy: false});
   const email = `${randomUUID()}@example.com`;
@@ -34,6 +34,9 @@ export async function createPublisher(backendUrl: string) {
     await client.post<{token: string}>('/auth/verify', {email, code})
   ).data;
   client.defaults.headers.common.Authorization = `Bearer ${token}`;
+  await client.post('/entitlement/verify', {
+    purchaseToken: `${DEV_PURCHASE_TOKEN}-${randomUUID()}`,
+  });
 
   return {
     token,
@@ -42,9 +45,6 @@ export async function createPublisher(backendUrl: string) {
       const {state, ...details} = createSnapshot(
         playSampleMatch(sample, {matchId, lastPointAtMs: Date.now()}),
       );
-      await client.post('/entitlement/verify', {
-        purchaseToken: DEV_PURCHASE_TOKEN,
-      });
       const {data: session} = await client.post<{code: string; link: string}>(
         '/spectator',
         {matchId, ...details},
