@@ -1,7 +1,8 @@
 import type {MatchRecord} from '@wristpoint/domain';
 
 import type {Database} from './database';
-import {selectMatch, writeMatch} from './matchRows';
+import {selectMatch, writeMatches} from './matchRows';
+import {discardedMatches, matches} from './schema';
 import type {SqlClient} from './sqlClient';
 import {type MatchChange, upsertMatch} from './upsertMatch';
 
@@ -17,9 +18,18 @@ export function mergeBackup(
   records: MatchRecord[],
 ): Promise<BackupMerge> {
   return database.runTransaction(async transaction => {
-    const changes: (MatchChange | null)[] = [];
+    const {newRecords, knownRecords} = await partitionRecords(
+      transaction,
+      records,
+    );
+    await writeMatches(transaction, newRecords);
+
+    const changes: (MatchChange | null)[] = newRecords.map(current => ({
+      previous: null,
+      current,
+    }));
     let deletedCount = 0;
-    for (const incoming of records) {
+    for (const incoming of knownRecords) {
       const stored = await selectMatch(transaction, incoming.id);
       if (stored?.deleted) {
         deletedCount += 1;
@@ -29,6 +39,32 @@ export function mergeBackup(
     }
     return {changes: changes.filter(change => change !== null), deletedCount};
   });
+}
+
+/** A new record has nothing to merge with, so new records can be inserted in batches. */
+async function partitionRecords(
+  transaction: SqlClient,
+  records: MatchRecord[],
+): Promise<{newRecords: MatchRecord[]; knownRecords: MatchRecord[]}> {
+  const idRows = await transaction
+    .select({id: matches.id})
+    .from(matches)
+    .union(
+      transaction.select({id: discardedMatches.id}).from(discardedMatches),
+    );
+  const knownIds = new Set(idRows.map(row => row.id));
+  const newRecords: MatchRecord[] = [];
+  const knownRecords: MatchRecord[] = [];
+  for (const record of records) {
+    if (knownIds.has(record.id)) {
+      knownRecords.push(record);
+    } else {
+      newRecords.push(record);
+      // The file can list a match twice.
+      knownIds.add(record.id);
+    }
+  }
+  return {newRecords, knownRecords};
 }
 
 /** Keeps the score with the higher `seq`, and the names and notes with the later `editedAt`. */
@@ -44,7 +80,7 @@ async function mergeMatch(
   const {sideAName, sideBName, notes, editedAt} = incoming;
   const newestRevision = scoreChange?.current ?? stored;
   const current = {...newestRevision, sideAName, sideBName, notes, editedAt};
-  await writeMatch(transaction, current);
+  await writeMatches(transaction, [current]);
   return {previous: stored, current};
 }
 

@@ -10,7 +10,7 @@ import {
   selectLatestMatch,
   selectMatch,
   selectMatches,
-  writeMatch,
+  writeMatches,
 } from './matchRows';
 import {matches} from './schema';
 import type {SqlClient} from './sqlClient';
@@ -72,7 +72,7 @@ export function updateMatch(
       throw new Error(`matchId ${matchId} is not in the database`);
     }
     const current = {...previous, ...edit};
-    await writeMatch(transaction, current);
+    await writeMatches(transaction, [current]);
     return {previous, current};
   });
 }

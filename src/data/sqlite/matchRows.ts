@@ -4,11 +4,14 @@ import {
   getResultMetrics,
   type MatchRecord,
 } from '@wristpoint/domain';
-import {desc, eq, type SQL} from 'drizzle-orm';
+import {desc, eq, inArray, type SQL} from 'drizzle-orm';
 
 import {RECORD_COLUMNS} from './matchColumns';
 import {matches} from './schema';
 import type {SqlClient} from './sqlClient';
+
+/** Keeps one statement far below SQLite's limit of 32,766 parameters. */
+const WRITE_BATCH_SIZE = 50;
 
 export function selectMatches(
   client: SqlClient,
@@ -39,18 +42,23 @@ export async function selectMatch(
   return record ?? null;
 }
 
-/** Inserts the row of `record`, or replaces it. */
-export async function writeMatch(
-  client: SqlClient,
-  record: MatchRecord,
+/** Inserts or replaces the rows of `records`, whose ids must be distinct. */
+export async function writeMatches(
+  transaction: SqlClient,
+  records: MatchRecord[],
 ): Promise<void> {
-  const row = {
+  for (let start = 0; start < records.length; start += WRITE_BATCH_SIZE) {
+    const rows = records.slice(start, start + WRITE_BATCH_SIZE).map(createRow);
+    const ids = rows.map(row => row.id);
+    await transaction.delete(matches).where(inArray(matches.id, ids));
+    await transaction.insert(matches).values(rows);
+  }
+}
+
+function createRow(record: MatchRecord): typeof matches.$inferInsert {
+  return {
     ...record,
     ...getResultMetrics(record),
     searchText: createSearchText(record),
   };
-  await client
-    .insert(matches)
-    .values(row)
-    .onConflictDoUpdate({target: matches.id, set: row});
 }

@@ -1,8 +1,7 @@
 import {DEFAULT_SIDE_NAMES, listSearchTerms} from '@wristpoint/domain';
 
 import {openSqlJsDatabase} from '../../../dev/services/sqlJsDatabase';
-import {createResultsWith} from '../../features/history/testing/createResultsWith';
-import {createTestResults} from '../../testing/testResults';
+import {createResultsWith, createTestResults} from '../../testing/testResults';
 import {createDatabase} from './database';
 import {updateMatch, upsertWatchMatches} from './matchRepository';
 import {readHistoryPage} from './readHistoryPage';

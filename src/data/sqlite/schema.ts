@@ -39,7 +39,7 @@ export const matches = sqliteTable('matches', {
   editedAt: text('edited_at'),
   deleted: integer('deleted', {mode: 'boolean'}).notNull(),
 
-  // `writeMatch` derives these from the columns above, for History and Stats.
+  // `writeMatches` derives these from the columns above, for History and Stats.
   localMonth: text('local_month').notNull(),
   outcome: text('outcome').$type<MatchOutcome>().notNull(),
   opponentName: text('opponent_name'),

@@ -5,7 +5,7 @@ import {
 } from '@wristpoint/domain';
 import {eq} from 'drizzle-orm';
 
-import {selectMatch, writeMatch} from './matchRows';
+import {selectMatch, writeMatches} from './matchRows';
 import {discardedMatches, matches} from './schema';
 import type {SqlClient} from './sqlClient';
 
@@ -35,7 +35,7 @@ export async function upsertMatch(
   if (current.status === 'discarded') {
     await replaceWithTombstone(transaction, current);
   } else {
-    await writeMatch(transaction, current);
+    await writeMatches(transaction, [current]);
   }
   return {previous, current};
 }
