@@ -1,3 +1,4 @@
+export * from './durations';
 export * from './match';
 export * from './protocol';
 export * from './scoring';

@@ -1,10 +1,9 @@
+import {MS_PER_DAY} from '@wristpoint/domain';
 import {expect} from '../support/fixtures';
 import {
   definePhoneScreenshot,
   type ScreenshotContext,
 } from '../support/screenshots';
-
-const MS_PER_DAY = 86_400_000;
 
 /** Moves the clock until the season is older than the default period. */
 async function openStatsAfterSeason({page, phone}: ScreenshotContext) {

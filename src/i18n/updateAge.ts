@@ -1,8 +1,5 @@
-import {MS_PER_MINUTE} from '@wristpoint/domain';
+import {MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE} from '@wristpoint/domain';
 import type {Translator} from './translator';
-
-const MS_PER_HOUR = 60 * MS_PER_MINUTE;
-const MS_PER_DAY = 24 * MS_PER_HOUR;
 
 /** Returns "Updated 4 min ago". A negative `ageMs`, caused by clock skew, counts as zero. */
 export function formatUpdateAge(

@@ -1,4 +1,4 @@
-import type {MatchRecord} from '@wristpoint/domain';
+import {type MatchRecord, MS_PER_DAY} from '@wristpoint/domain';
 import {
   createTestMatchId,
   createTestRecord,
@@ -7,8 +7,6 @@ import {
   TEST_STARTED_AT_MS,
   type TestMatchOverrides,
 } from '@wristpoint/domain/testing';
-
-const MS_PER_DAY = 86_400_000;
 
 /** Returns the id, opponent "Rival <number>" and start of a match played `number` days ago. */
 export function createPastMatchOverrides(number: number): TestMatchOverrides {
@@ -29,4 +27,14 @@ export function createTestResults(count: number): MatchRecord[] {
       ),
     ),
   );
+}
+
+/** Returns one result of `createTestResults` for each of `overrides`, with those fields replaced. */
+export function createResultsWith(
+  overrides: Partial<MatchRecord>[],
+): MatchRecord[] {
+  return createTestResults(overrides.length).map((record, index) => ({
+    ...record,
+    ...overrides[index],
+  }));
 }

@@ -1,4 +1,4 @@
-import {DAY_MS} from '../durations';
+import {MS_PER_DAY} from '@wristpoint/domain';
 import {
   advanceClock,
   PURCHASE,
@@ -48,7 +48,7 @@ describe('bearer token', () => {
 
   it('expires after 180 days', async () => {
     const player = await signIn(backend);
-    advanceClock(180 * DAY_MS);
+    advanceClock(180 * MS_PER_DAY);
 
     const response = await player.delete('/account');
 

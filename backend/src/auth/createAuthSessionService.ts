@@ -1,12 +1,12 @@
 import {randomBytes} from 'node:crypto';
+import {MS_PER_DAY} from '@wristpoint/domain';
 import type {Account} from '../account/AccountRepository';
 import type {BackendServices} from '../BackendServices';
 import {computeSha256} from '../computeSha256';
-import {DAY_MS} from '../durations';
 import {ApiError} from '../http/ApiError';
 
 const TOKEN_BYTES = 32;
-const TOKEN_LIFETIME_MS = 180 * DAY_MS;
+const TOKEN_LIFETIME_MS = 180 * MS_PER_DAY;
 
 export interface AuthSessionService {
   /** Returns a new bearer token. The first sign-in creates the account. */

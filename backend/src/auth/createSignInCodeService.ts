@@ -1,8 +1,11 @@
 import {randomInt, scrypt} from 'node:crypto';
 import {promisify} from 'node:util';
-import {type Language, SIGN_IN_CODE_LENGTH} from '@wristpoint/domain';
+import {
+  type Language,
+  MS_PER_MINUTE,
+  SIGN_IN_CODE_LENGTH,
+} from '@wristpoint/domain';
 import type {BackendServices} from '../BackendServices';
-import {MINUTE_MS} from '../durations';
 import {ApiError} from '../http/ApiError';
 import {renderSignInMail} from '../mail/renderSignInMail';
 
@@ -31,7 +34,7 @@ export function createSignInCodeService({
         email,
         codeHash: await hashCode(email, code),
         attemptCount: 0,
-        expiresAt: new Date(Date.now() + CODE_LIFETIME_MINUTES * MINUTE_MS),
+        expiresAt: new Date(Date.now() + CODE_LIFETIME_MINUTES * MS_PER_MINUTE),
       });
       const content = renderSignInMail(code, CODE_LIFETIME_MINUTES, language);
       try {

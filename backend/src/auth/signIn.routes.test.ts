@@ -1,4 +1,4 @@
-import {MINUTE_MS} from '../durations';
+import {MS_PER_MINUTE} from '@wristpoint/domain';
 import {
   advanceClock,
   countStatuses,
@@ -61,8 +61,8 @@ describe('POST /auth/verify', () => {
   });
 
   it.each([
-    [200, 10 * MINUTE_MS - 1],
-    [401, 10 * MINUTE_MS],
+    [200, 10 * MS_PER_MINUTE - 1],
+    [401, 10 * MS_PER_MINUTE],
   ])(
     'returns %i for a code that is %i ms old',
     async (expectedStatus, ageMs) => {

@@ -1,4 +1,4 @@
-import {HOUR_MS} from '../durations';
+import {MS_PER_HOUR} from '@wristpoint/domain';
 import {
   advanceClock,
   countStatuses,
@@ -94,7 +94,7 @@ describe('code request limits', () => {
 
   it('gives the remaining seconds in Retry-After', async () => {
     await countStatuses(5, () => postCodeRequest(EMAIL));
-    advanceClock(HOUR_MS - 90_000);
+    advanceClock(MS_PER_HOUR - 90_000);
 
     const response = await postCodeRequest(EMAIL);
 
@@ -103,7 +103,7 @@ describe('code request limits', () => {
 
   it('accepts the email again after an hour', async () => {
     await countStatuses(6, () => postCodeRequest(EMAIL));
-    advanceClock(HOUR_MS);
+    advanceClock(MS_PER_HOUR);
 
     const response = await postCodeRequest(EMAIL);
 

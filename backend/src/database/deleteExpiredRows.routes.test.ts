@@ -1,4 +1,4 @@
-import {DAY_MS, HOUR_MS, MINUTE_MS} from '../durations';
+import {MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE} from '@wristpoint/domain';
 import {
   advanceClock,
   requestSignInCode,
@@ -16,10 +16,10 @@ beforeEach(async () => {
 afterEach(() => backend.close());
 
 it.each([
-  ['nothing after 9 minutes', 9 * MINUTE_MS, 5],
-  ['the sign-in code after 10 minutes', 10 * MINUTE_MS, 4],
-  ['the spectator session after 12 hours', 12 * HOUR_MS, 3],
-  ['all but the account and its purchase after 180 days', 180 * DAY_MS, 2],
+  ['nothing after 9 minutes', 9 * MS_PER_MINUTE, 5],
+  ['the sign-in code after 10 minutes', 10 * MS_PER_MINUTE, 4],
+  ['the spectator session after 12 hours', 12 * MS_PER_HOUR, 3],
+  ['all but the account and its purchase after 180 days', 180 * MS_PER_DAY, 2],
 ])('deletes %s', async (_title, elapsedMs, expectedRowCount) => {
   await shareMatch(backend);
   await requestSignInCode(backend);

@@ -1,9 +1,9 @@
+import {MS_PER_HOUR} from '@wristpoint/domain';
 import type {BackendServices} from '../BackendServices';
-import {HOUR_MS} from '../durations';
 import {ApiError} from '../http/ApiError';
 import type {Purchase} from './PurchaseRepository';
 
-const MAX_VERIFICATION_AGE_MS = 24 * HOUR_MS;
+const MAX_VERIFICATION_AGE_MS = 24 * MS_PER_HOUR;
 
 interface Entitlement {
   premium: boolean;

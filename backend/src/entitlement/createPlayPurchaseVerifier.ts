@@ -1,6 +1,6 @@
 import type {androidpublisher_v3} from '@googleapis/androidpublisher';
+import {ANDROID_PACKAGE_NAME, PREMIUM_PRODUCT_ID} from '@wristpoint/domain';
 import {z} from 'zod';
-import {ANDROID_PACKAGE_NAME, PREMIUM_PRODUCT_ID} from '../androidApp';
 import type {PurchaseVerifier} from './PurchaseVerifier';
 
 /** The other values of `purchaseState` are 1 (cancelled) and 2 (pending). */

@@ -1,4 +1,4 @@
-import {HOUR_MS} from '../durations';
+import {MS_PER_HOUR} from '@wristpoint/domain';
 import {
   advanceClock,
   countStatuses,
@@ -52,7 +52,7 @@ describe('POST /entitlement/verify', () => {
 
   it('returns the last verification during a store outage', async () => {
     await postPurchase();
-    advanceClock(48 * HOUR_MS);
+    advanceClock(48 * MS_PER_HOUR);
     backend.verifyPurchase.mockResolvedValue(UNAVAILABLE);
 
     const response = await postPurchase();
@@ -135,7 +135,7 @@ describe('permission to share', () => {
     'gives $expectedStatus $ageHours h after a verification, with the store status $verdict.status',
     async ({ageHours, verdict, expectedStatus}) => {
       const player = await signInWithPremium(backend);
-      advanceClock(ageHours * HOUR_MS);
+      advanceClock(ageHours * MS_PER_HOUR);
       backend.verifyPurchase.mockResolvedValue(verdict);
 
       const response = await player.post('/spectator').send(TEST_MATCH);

@@ -1,5 +1,4 @@
-import type {ApiErrorCode} from '@wristpoint/domain';
-import {SECOND_MS} from '../durations';
+import {type ApiErrorCode, MS_PER_SECOND} from '@wristpoint/domain';
 
 /** An error whose `code` and `message` are sent to the client. */
 export class ApiError extends Error {
@@ -15,7 +14,10 @@ export class RateLimitError extends ApiError {
   readonly retryAfterSeconds: number;
 
   constructor(retryAfterMs: number) {
-    const retryAfterSeconds = Math.max(1, Math.ceil(retryAfterMs / SECOND_MS));
+    const retryAfterSeconds = Math.max(
+      1,
+      Math.ceil(retryAfterMs / MS_PER_SECOND),
+    );
     super(
       'rate_limited',
       `Rate limit exceeded, retry after ${retryAfterSeconds} s`,

@@ -1,5 +1,5 @@
+import {ANDROID_PACKAGE_NAME} from '@wristpoint/domain';
 import {Router} from 'express';
-import {ANDROID_PACKAGE_NAME} from '../androidApp';
 
 /** Serves the statement that lets Android open spectator links in the app. */
 export function createAssetLinksRouter(certFingerprints: string[]): Router {

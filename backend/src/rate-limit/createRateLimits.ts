@@ -1,9 +1,13 @@
-import {PUBLISH_INTERVAL_MS} from '@wristpoint/domain';
+import {
+  MS_PER_HOUR,
+  MS_PER_MINUTE,
+  MS_PER_SECOND,
+  PUBLISH_INTERVAL_MS,
+} from '@wristpoint/domain';
 import type {
   IRateLimiterOptions,
   RateLimiterAbstract,
 } from 'rate-limiter-flexible';
-import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../durations';
 import {createRateLimit, type RateLimit} from './createRateLimit';
 
 export type RateLimiterFactory = (
@@ -31,17 +35,17 @@ export function createRateLimits(
       createRateLimiter({
         keyPrefix,
         points: requestCount,
-        duration: windowMs / SECOND_MS,
+        duration: windowMs / MS_PER_SECOND,
       }),
     );
   }
 
   return {
-    codeRequestsPerEmail: defineLimit('code-email', 5, HOUR_MS),
-    codeRequestsPerIp: defineLimit('code-ip', 30, 15 * MINUTE_MS),
-    signInAttemptsPerIp: defineLimit('sign-in', 150, 15 * MINUTE_MS),
-    purchaseChecksPerIp: defineLimit('purchase', 60, MINUTE_MS),
-    failedLookupsPerIp: defineLimit('lookup', 30, MINUTE_MS),
+    codeRequestsPerEmail: defineLimit('code-email', 5, MS_PER_HOUR),
+    codeRequestsPerIp: defineLimit('code-ip', 30, 15 * MS_PER_MINUTE),
+    signInAttemptsPerIp: defineLimit('sign-in', 150, 15 * MS_PER_MINUTE),
+    purchaseChecksPerIp: defineLimit('purchase', 60, MS_PER_MINUTE),
+    failedLookupsPerIp: defineLimit('lookup', 30, MS_PER_MINUTE),
     // Network jitter can deliver two states within one publish interval.
     statesPerSession: defineLimit('publish', 2, PUBLISH_INTERVAL_MS),
   };

@@ -1,6 +1,7 @@
 import {
   isNewerRevision,
   isSpectatorCode,
+  MS_PER_HOUR,
   normalizeSpectatorCode,
   type PublishedState,
   SPECTATOR_CODE_ALPHABET,
@@ -8,13 +9,12 @@ import {
 } from '@wristpoint/domain';
 import {customAlphabet} from 'nanoid';
 import type {BackendServices} from '../BackendServices';
-import {HOUR_MS} from '../durations';
 import type {
   MatchDetails,
   SpectatorSession,
 } from './SpectatorSessionRepository';
 
-export const SPECTATOR_SESSION_LIFETIME_MS = 12 * HOUR_MS;
+export const SPECTATOR_SESSION_LIFETIME_MS = 12 * MS_PER_HOUR;
 
 /** An insert conflicts with a code in use, or with a concurrent request for the same match. */
 const MAX_INSERT_ATTEMPT_COUNT = 3;

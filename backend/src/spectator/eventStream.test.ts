@@ -19,7 +19,7 @@ it('keeps a line break in the data inside one field', () => {
   );
 });
 
-it('writes a comment after each 15 idle seconds', () => {
+it('writes a comment every 15 seconds', () => {
   const {response} = openTestStream();
   const write = jest.spyOn(response, 'write');
 

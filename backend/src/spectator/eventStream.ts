@@ -4,8 +4,8 @@ import type {ServerResponse} from 'node:http';
 
 const RECONNECT_DELAY_MS = 1000;
 
-/** After this much idle time, a comment keeps proxies from closing the stream. */
-const KEEP_ALIVE_DELAY_MS = 15_000;
+/** A comment at this interval keeps proxies from closing an idle stream. */
+const KEEP_ALIVE_INTERVAL_MS = 15_000;
 const KEEP_ALIVE_COMMENT = ':\n\n';
 
 /** A client with more unread output is disconnected. It gets the current view on reconnecting. */
@@ -31,9 +31,9 @@ export function encodeEvent(eventName: string, data: object): Buffer {
 }
 
 export function openEventStream(response: ServerResponse): EventStream {
-  const keepAliveTimer = setTimeout(
+  const keepAliveTimer = setInterval(
     () => write(KEEP_ALIVE_COMMENT),
-    KEEP_ALIVE_DELAY_MS,
+    KEEP_ALIVE_INTERVAL_MS,
   );
   response.once('close', () => clearTimeout(keepAliveTimer));
 
@@ -46,7 +46,6 @@ export function openEventStream(response: ServerResponse): EventStream {
       return;
     }
     response.write(chunk);
-    keepAliveTimer.refresh();
   }
 
   response.writeHead(200, RESPONSE_HEADERS).flushHeaders();

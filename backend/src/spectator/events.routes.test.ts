@@ -1,4 +1,4 @@
-import {HOUR_MS} from '../durations';
+import {MS_PER_HOUR} from '@wristpoint/domain';
 import {
   advanceClock,
   OTHER_EMAIL,
@@ -106,7 +106,7 @@ describe('an open event stream', () => {
   });
 
   function expireSession() {
-    advanceClock(12 * HOUR_MS);
+    advanceClock(12 * MS_PER_HOUR);
     return backend.dataStore.deleteExpiredRows(new Date());
   }
 

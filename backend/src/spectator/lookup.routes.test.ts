@@ -1,4 +1,4 @@
-import {HOUR_MS} from '../durations';
+import {MS_PER_HOUR} from '@wristpoint/domain';
 import {
   advanceClock,
   countStatuses,
@@ -59,8 +59,8 @@ describe('GET /spectator/:code', () => {
   });
 
   it.each([
-    [200, 12 * HOUR_MS - 1],
-    [404, 12 * HOUR_MS],
+    [200, 12 * MS_PER_HOUR - 1],
+    [404, 12 * MS_PER_HOUR],
   ])(
     'returns %i for a session that is %i ms old',
     async (expectedStatus, ageMs) => {

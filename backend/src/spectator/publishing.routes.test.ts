@@ -1,4 +1,4 @@
-import {HOUR_MS} from '../durations';
+import {MS_PER_HOUR} from '@wristpoint/domain';
 import {
   advanceClock,
   countStatuses,
@@ -96,7 +96,7 @@ describe('PUT /spectator/:code', () => {
   });
 
   it('returns 404 after the session expires', async () => {
-    advanceClock(12 * HOUR_MS);
+    advanceClock(12 * MS_PER_HOUR);
 
     const response = await putState();
 

@@ -1,4 +1,4 @@
-import {HOUR_MS} from '../durations';
+import {MS_PER_HOUR} from '@wristpoint/domain';
 import {
   advanceClock,
   OTHER_EMAIL,
@@ -36,7 +36,7 @@ describe('POST /spectator', () => {
 
   it('returns the active session when repeated', async () => {
     const firstResponse = await postMatch();
-    advanceClock(HOUR_MS);
+    advanceClock(MS_PER_HOUR);
 
     const secondResponse = await postMatch().expect(201);
 
@@ -64,7 +64,7 @@ describe('POST /spectator', () => {
 
   it('creates a new session after the first one expires', async () => {
     await postMatch();
-    advanceClock(12 * HOUR_MS);
+    advanceClock(12 * MS_PER_HOUR);
 
     const {body} = await postMatch();
 

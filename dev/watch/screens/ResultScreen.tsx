@@ -4,6 +4,7 @@ import {
   getDurationMs,
   getMatchOutcome,
   getReopenTimeRemainingMs,
+  MS_PER_SECOND,
 } from '@wristpoint/domain';
 import type {ReactElement} from 'react';
 
@@ -18,7 +19,6 @@ import type {MatchScreenProps} from '../useWatchViewModel';
 /** The buttons replace side B's half, so a repeated tap on match point must not press them. */
 const INPUT_DELAY_MS = 1500;
 const REFRESH_INTERVAL_MS = 250;
-const MS_PER_SECOND = 1000;
 
 export function ResultScreen({watch, match}: MatchScreenProps): ReactElement {
   const {getString} = watch;

@@ -1,6 +1,6 @@
+import {MS_PER_MINUTE} from '../durations';
 import type {MatchSummary} from './matchRecord';
 
-export const MS_PER_MINUTE = 60_000;
 const MINUTES_PER_HOUR = 60;
 
 /** Returns null for a running match. */

@@ -1,3 +1,4 @@
+export * from './androidApp';
 export * from './backupFile';
 export * from './fieldSchemas';
 export * from './httpApi';

@@ -1,3 +1,4 @@
+import {MS_PER_HOUR} from '../durations';
 import {
   getDurationMs,
   getLocalMonth,
@@ -6,12 +7,11 @@ import {
   getOpponentName,
   type MatchOutcome,
   type MatchSummary,
-  MS_PER_MINUTE,
 } from '../match';
 import {getSetLeader, hasTiebreak, type Sport} from '../scoring';
 
 /** A longer match was resumed on another day. */
-const MAX_PLAYING_TIME_MS = 6 * 60 * MS_PER_MINUTE;
+const MAX_PLAYING_TIME_MS = 6 * MS_PER_HOUR;
 
 /** The contribution of one match to the statistics of a history. */
 export interface ResultMetrics {

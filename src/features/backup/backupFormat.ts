@@ -1,6 +1,6 @@
 import {serializeBackup} from '@wristpoint/domain';
 
-import type {ExportFormat} from '../csv-export/exportHistory';
+import type {ExportFormat} from '../export/exportHistory';
 
 export const BACKUP_FORMAT: ExportFormat = {
   baseName: 'wristpoint-backup',

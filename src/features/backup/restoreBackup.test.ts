@@ -5,7 +5,7 @@ import version1Backup from '../../../fixtures/backup/version-1.json';
 import {listAllResults} from '../../data/sqlite/historyRepository';
 import {createTestResults} from '../../testing/testResults';
 import {startTestRuntime} from '../../testing/testRuntime';
-import {exportHistory} from '../csv-export/exportHistory';
+import {exportHistory} from '../export/exportHistory';
 import {spokenScoreToggled} from '../settings/settingsSlice';
 import {BACKUP_FORMAT} from './backupFormat';
 import {restoreBackup} from './restoreBackup';

@@ -1,5 +1,6 @@
 import {listLatestResults} from '../../data/sqlite/historyRepository';
 import {findLatestMatch} from '../../data/sqlite/matchRepository';
+import {failStatements} from '../../testing/databaseFaults';
 import {
   createRestartServices,
   startTestRuntime,
@@ -10,7 +11,6 @@ import {
   togglePhoneSuperTiebreak,
 } from './phoneMatchActions';
 import {selectPhoneMatch} from './phoneScoringSlice';
-import {failStatements} from './testing/failStatements';
 import {playPhoneMatch, scorePhonePoints} from './testing/playPhoneMatch';
 
 let runtime;

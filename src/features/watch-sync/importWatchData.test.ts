@@ -6,6 +6,7 @@ import {
 } from '@wristpoint/domain/testing';
 
 import {listAllResults} from '../../data/sqlite/historyRepository';
+import {failStatements} from '../../testing/databaseFaults';
 import {createPastMatchOverrides} from '../../testing/testResults';
 import {
   createTestRuntime,
@@ -106,8 +107,7 @@ describe('acknowledgement', () => {
 
   it('keeps the outbox item when the commit fails', async () => {
     const runtime = await startTestRuntime();
-    const connection = await runtime.services.openDatabase();
-    await connection.runStatement('PRAGMA query_only = ON', []);
+    await failStatements(runtime.services);
 
     await runtime.sendFromWatch(WON_MATCH);
 

@@ -5,7 +5,7 @@ import {Illustration} from '../../components/Illustration';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useTranslator} from '../../i18n/TranslatorContext';
-import {useIsShortScreen} from '../settings/useIsShortScreen';
+import {useIsShortScreen} from '../../components/hooks/useIsShortScreen';
 import {ActionCard} from './ActionCard';
 import {RestoreResultDialog} from './RestoreResultDialog';
 import {styles} from './styles';

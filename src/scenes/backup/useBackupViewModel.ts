@@ -8,8 +8,8 @@ import {
 import {selectAccessRules} from '../../features/premium/accessRules';
 import {useAppDispatch, useAppSelector} from '../../features/store/hooks';
 import {useAppNavigation} from '../../navigation/routes';
-import {type BusyAction, useBusyAction} from '../settings/useBusyAction';
-import {useExportAction} from '../settings/useExportAction';
+import {type BusyAction, useBusyAction} from '../common/useBusyAction';
+import {useExportAction} from '../common/useExportAction';
 
 interface BackupViewModel {
   canExport: boolean;

@@ -14,7 +14,7 @@ import {Screen} from '../../components/Screen';
 import {TextField} from '../../components/TextField';
 import type {TranslationKey} from '../../i18n/translator';
 import {useTranslator} from '../../i18n/TranslatorContext';
-import {RecentOpponents} from '../new-match/RecentOpponents';
+import {RecentOpponents} from '../common/RecentOpponents';
 import {useEditMatchViewModel} from './useEditMatchViewModel';
 
 export function EditMatchForm({match}: {match: MatchRecord}): ReactElement {

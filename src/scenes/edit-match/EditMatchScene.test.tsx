@@ -7,7 +7,7 @@ import {
 } from '@wristpoint/domain/testing';
 
 import {findMatch} from '../../data/sqlite/matchRepository';
-import {failQueries} from '../../features/history/testing/databaseFaults';
+import {failQueries} from '../../testing/databaseFaults';
 import {languageChanged} from '../../features/settings/settingsSlice';
 import {createPastMatchOverrides} from '../../testing/testResults';
 import {openMatchDetail} from '../match-detail/testing/openMatchDetail';

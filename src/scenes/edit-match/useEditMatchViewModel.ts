@@ -10,12 +10,12 @@ import {
   type MatchTexts,
   parseMatchTexts,
 } from '../../features/history/matchTexts';
-import {useListRecentOpponentsQuery} from '../../features/phone-scoring/recentOpponentsQuery';
+import {useListRecentOpponentsQuery} from '../../features/matches/recentOpponentsQuery';
 import {useTranslator} from '../../i18n/TranslatorContext';
 import {useAppNavigation} from '../../navigation/routes';
 import {useTryDispatch} from '../common/useTryDispatch';
-import {useBusyAction} from '../settings/useBusyAction';
-import {type DiscardPrompt, useDiscardPrompt} from './useDiscardPrompt';
+import {useBusyAction} from '../common/useBusyAction';
+import {type DiscardPrompt, useDiscardPrompt} from '../common/useDiscardPrompt';
 
 interface EditMatchViewModel {
   /** As typed. */

@@ -5,13 +5,9 @@ import {
   STRAIGHT_SETS_WIN_POINTS,
 } from '@wristpoint/domain/testing';
 
-import {createResultsWith} from '../../features/history/testing/createResultsWith';
-import {
-  failQueries,
-  hangQueries,
-} from '../../features/history/testing/databaseFaults';
+import {failQueries, hangQueries} from '../../testing/databaseFaults';
 import {renderApp} from '../../testing/renderApp';
-import {createTestResults} from '../../testing/testResults';
+import {createResultsWith, createTestResults} from '../../testing/testResults';
 
 const WIN_OVER_CARLOS = playTestMatch(STRAIGHT_SETS_WIN_POINTS, {
   sideBName: 'Carlos',

@@ -1,7 +1,6 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 
-import {useServices} from '../../features/store/ServicesContext';
+import {useBackPress} from '../common/useBackPress';
 
 export interface SearchModel {
   isOpen: boolean;
@@ -14,17 +13,10 @@ export interface SearchModel {
 
 /** The system Back closes an open search before it leaves the screen. */
 export function useSearch(): SearchModel {
-  const {backButton} = useServices();
   const [text, setText] = useState<string | null>(null);
   const isOpen = text !== null;
 
-  useFocusEffect(
-    useCallback(
-      () =>
-        isOpen ? backButton.addPressListener(() => setText(null)) : undefined,
-      [backButton, isOpen],
-    ),
-  );
+  useBackPress(isOpen, () => setText(null));
 
   return {
     isOpen,

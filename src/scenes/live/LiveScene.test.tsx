@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {createSnapshot} from '@wristpoint/domain';
+import {createSnapshot, MS_PER_MINUTE} from '@wristpoint/domain';
 import {
   applyTestAction,
   playTestMatch,
@@ -7,10 +7,9 @@ import {
   STRAIGHT_SETS_WIN_POINTS,
 } from '@wristpoint/domain/testing';
 
+import {failStatements} from '../../testing/databaseFaults';
 import {renderApp} from '../../testing/renderApp';
 import {createTestResults} from '../../testing/testResults';
-
-const MINUTE_MS = 60_000;
 
 async function renderWatchMatch(pointWinners) {
   const app = await renderApp();
@@ -79,7 +78,7 @@ describe('with a running match', () => {
   it('shows the age of the last update', async () => {
     const app = await renderWatchMatch('');
 
-    await app.advanceTime(4 * MINUTE_MS);
+    await app.advanceTime(4 * MS_PER_MINUTE);
 
     expect(screen.getByText('Updated 4 min ago')).toBeVisible();
   });
@@ -145,8 +144,7 @@ describe('with a disconnected watch', () => {
 
   it('says so when the result cannot be saved', async () => {
     const app = await renderDisconnectedMatch('AAB');
-    const connection = await app.services.openDatabase();
-    await connection.runStatement('PRAGMA query_only = ON', []);
+    await failStatements(app.services);
 
     await app.pressButton('End match');
     await app.pressButton('Abandoned');
@@ -175,10 +173,10 @@ describe('with a finished match', () => {
   });
 
   it('becomes the last result 10 minutes after its end', async () => {
-    const matchDurationMs = 24 * MINUTE_MS;
+    const matchDurationMs = 24 * MS_PER_MINUTE;
     const app = await renderWatchMatch(STRAIGHT_SETS_WIN_POINTS);
 
-    await app.advanceTime(matchDurationMs + 10 * MINUTE_MS);
+    await app.advanceTime(matchDurationMs + 10 * MS_PER_MINUTE);
 
     expect(screen.getByText('Last result')).toBeVisible();
   });

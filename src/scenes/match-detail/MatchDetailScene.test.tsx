@@ -6,14 +6,11 @@ import {
   playTestMatch,
 } from '@wristpoint/domain/testing';
 
-import {createResultsWith} from '../../features/history/testing/createResultsWith';
-import {
-  failQueries,
-  hangQueries,
-} from '../../features/history/testing/databaseFaults';
+import {failQueries, hangQueries} from '../../testing/databaseFaults';
 import {renderApp} from '../../testing/renderApp';
 import {
   createPastMatchOverrides,
+  createResultsWith,
   createTestResults,
 } from '../../testing/testResults';
 import {openMatchDetail} from './testing/openMatchDetail';

@@ -6,7 +6,7 @@ import {useTranslator} from '../../i18n/TranslatorContext';
 import {useAppNavigation} from '../../navigation/routes';
 import {type StoredMatchState, useStoredMatch} from '../common/useStoredMatch';
 import {useTryDispatch} from '../common/useTryDispatch';
-import {useBusyAction} from '../settings/useBusyAction';
+import {useBusyAction} from '../common/useBusyAction';
 
 interface MatchDetailViewModel {
   state: StoredMatchState;

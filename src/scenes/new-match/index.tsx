@@ -11,7 +11,7 @@ import {SegmentedControl} from '../../components/SegmentedControl';
 import {SwitchRow} from '../../components/SwitchRow';
 import {formatSideName, formatSideNames} from '../../i18n/sideNames';
 import {useTranslator} from '../../i18n/TranslatorContext';
-import {RecentOpponents} from './RecentOpponents';
+import {RecentOpponents} from '../common/RecentOpponents';
 import {SideNameFields} from './SideNameFields';
 import {useNewMatchViewModel} from './useNewMatchViewModel';
 

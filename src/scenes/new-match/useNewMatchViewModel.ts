@@ -7,7 +7,7 @@ import {
   selectOwnSideNames,
   selectPhoneMatch,
 } from '../../features/phone-scoring/phoneScoringSlice';
-import {useListRecentOpponentsQuery} from '../../features/phone-scoring/recentOpponentsQuery';
+import {useListRecentOpponentsQuery} from '../../features/matches/recentOpponentsQuery';
 import {
   createSetupDraft,
   getSportDefaults,
@@ -18,10 +18,7 @@ import {selectDefaultFormats} from '../../features/settings/settingsSlice';
 import {useAppDispatch, useAppSelector} from '../../features/store/hooks';
 import {useTranslator} from '../../i18n/TranslatorContext';
 import {useAppNavigation} from '../../navigation/routes';
-import {
-  type DiscardPrompt,
-  useDiscardPrompt,
-} from '../edit-match/useDiscardPrompt';
+import {type DiscardPrompt, useDiscardPrompt} from '../common/useDiscardPrompt';
 
 interface NewMatchViewModel {
   /** Has the names as typed. */

@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
-import {createResultsWith} from '../../features/history/testing/createResultsWith';
 import {entitlementRevoked} from '../../features/premium/premiumSlice';
 import {renderApp} from '../../testing/renderApp';
+import {createResultsWith} from '../../testing/testResults';
 
 const RECORDS = createResultsWith([
   {sideBName: 'Pablo & Inés'},

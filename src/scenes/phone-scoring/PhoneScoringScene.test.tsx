@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {playTestMatch} from '@wristpoint/domain/testing';
 
-import {failStatements} from '../../features/phone-scoring/testing/failStatements';
+import {failStatements} from '../../testing/databaseFaults';
 import {
   getScoreRegion,
   pressButtons,

@@ -7,7 +7,7 @@ import {Screen} from '../../components/Screen';
 import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
 import {useTranslator} from '../../i18n/TranslatorContext';
-import {useIsShortScreen} from '../settings/useIsShortScreen';
+import {useIsShortScreen} from '../../components/hooks/useIsShortScreen';
 import {BenefitList} from './BenefitList';
 import {PurchaseControls} from './PurchaseControls';
 import {styles} from './styles';

@@ -6,7 +6,7 @@ import {selectPremiumStatus} from '../../features/premium/premiumSlice';
 import {buyPremium, restorePurchase} from '../../features/premium/purchases';
 import {useAppDispatch, useAppSelector} from '../../features/store/hooks';
 import {useTranslator} from '../../i18n/TranslatorContext';
-import {type BusyAction, useBusyAction} from '../settings/useBusyAction';
+import {type BusyAction, useBusyAction} from '../common/useBusyAction';
 import {type Price, usePrice} from './usePrice';
 
 export type PurchaseNotice =

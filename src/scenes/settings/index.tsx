@@ -12,7 +12,7 @@ import {MatchesSection} from './MatchesSection';
 import {PlaySection} from './PlaySection';
 import {PremiumRow} from './PremiumRow';
 import {styles} from './styles';
-import {UserNameSheet} from './UserNameSheet';
+import {UserNameSheet} from '../common/UserNameSheet';
 import {useSettingsViewModel} from './useSettingsViewModel';
 
 export function SettingsScene(): ReactElement {

@@ -1,7 +1,7 @@
 import type {Language} from '@wristpoint/domain';
 import {useState} from 'react';
 
-import {CSV_FORMAT} from '../../features/csv-export/csvFormat';
+import {CSV_FORMAT} from '../../features/export/csvFormat';
 import {selectAccessRules} from '../../features/premium/accessRules';
 import {
   type PremiumStatus,
@@ -22,8 +22,8 @@ import {useServices} from '../../features/store/ServicesContext';
 import {formatMatchLength} from '../../i18n/matchFormat';
 import {useTranslator} from '../../i18n/TranslatorContext';
 import {useAppNavigation} from '../../navigation/routes';
-import type {BusyAction} from './useBusyAction';
-import {useExportAction} from './useExportAction';
+import type {BusyAction} from '../common/useBusyAction';
+import {useExportAction} from '../common/useExportAction';
 
 type SheetName = 'language' | 'userName';
 type RouteName = 'Premium' | 'DefaultFormat' | 'Backup' | 'WidgetGuide';

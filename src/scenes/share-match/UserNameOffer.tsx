@@ -6,7 +6,7 @@ import {Touchable} from '../../components/Touchable';
 import {userNameChanged} from '../../features/settings/settingsSlice';
 import {useAppDispatch} from '../../features/store/hooks';
 import {useTranslator} from '../../i18n/TranslatorContext';
-import {UserNameSheet} from '../settings/UserNameSheet';
+import {UserNameSheet} from '../common/UserNameSheet';
 import {styles} from './styles';
 
 /** Sets "Your name" without leaving the screen. The publisher sends it to spectators. */

@@ -8,7 +8,7 @@ import {
 import {useAppDispatch} from '../../features/store/hooks';
 import {useServices} from '../../features/store/ServicesContext';
 import {useTranslator} from '../../i18n/TranslatorContext';
-import {useBusyAction} from '../settings/useBusyAction';
+import {useBusyAction} from '../common/useBusyAction';
 
 interface ActiveShareViewModel {
   isStopDialogVisible: boolean;

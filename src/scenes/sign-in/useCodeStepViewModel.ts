@@ -9,7 +9,7 @@ import {
   describeApiFailure,
   type FailureText,
 } from '../common/describeApiFailure';
-import {type BusyAction, useBusyAction} from '../settings/useBusyAction';
+import {type BusyAction, useBusyAction} from '../common/useBusyAction';
 import {useCountdown} from './useCountdown';
 
 const RESEND_DELAY_SECONDS = 30;

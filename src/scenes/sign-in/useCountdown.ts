@@ -1,8 +1,7 @@
+import {MS_PER_SECOND} from '@wristpoint/domain';
 import {useState} from 'react';
 
 import {useNow} from '../../components/hooks/useNow';
-
-const MS_PER_SECOND = 1000;
 
 interface Countdown {
   remainingSeconds: number;

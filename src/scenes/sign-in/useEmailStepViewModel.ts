@@ -10,7 +10,7 @@ import {
   describeApiFailure,
   type FailureText,
 } from '../common/describeApiFailure';
-import {type BusyAction, useBusyAction} from '../settings/useBusyAction';
+import {type BusyAction, useBusyAction} from '../common/useBusyAction';
 
 interface IntroText {
   title: string;

@@ -1,12 +1,8 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
 
-import {createResultsWith} from '../../features/history/testing/createResultsWith';
-import {
-  failQueries,
-  hangQueries,
-} from '../../features/history/testing/databaseFaults';
+import {failQueries, hangQueries} from '../../testing/databaseFaults';
 import {renderApp} from '../../testing/renderApp';
-import {createTestResults} from '../../testing/testResults';
+import {createResultsWith, createTestResults} from '../../testing/testResults';
 
 const TIEBREAK_SET = {gamesA: 7, gamesB: 6, tiebreakA: 7, tiebreakB: 5};
 const RECORDS = createResultsWith([

@@ -5,7 +5,7 @@ import {useAppNavigation} from '../../navigation/routes';
 import {pinWidget} from '../../widget/pinWidget';
 import {useListWidgetResultsQuery} from '../../widget/widgetApi';
 import {createWidgetRow, type WidgetRow} from '../../widget/widgetRows';
-import {type BusyAction, useBusyAction} from '../settings/useBusyAction';
+import {type BusyAction, useBusyAction} from '../common/useBusyAction';
 
 interface WidgetGuideViewModel {
   /** Null while loading. */

@@ -1,9 +1,9 @@
+import {MS_PER_SECOND} from '@wristpoint/domain';
 import {type AxiosResponse, HttpStatusCode} from 'axios';
 import {z} from 'zod';
 
 import type {ApiResult} from './apiResult';
 
-const MS_PER_SECOND = 1000;
 const DEFAULT_RETRY_AFTER_SECONDS = 60;
 
 const retryAfterSecondsSchema = z.coerce

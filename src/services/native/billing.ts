@@ -1,3 +1,4 @@
+import {PREMIUM_PRODUCT_ID} from '@wristpoint/domain';
 import type {
   Spec as BillingModule,
   PurchasesResponse,
@@ -5,8 +6,6 @@ import type {
 } from '../../specs/NativeBilling';
 import type {Billing, RestoreOutcome} from '../Billing';
 import type {CrashReporter} from '../CrashReporter';
-
-const PREMIUM_PRODUCT_ID = 'premium';
 
 // Constants of the Play Billing Library.
 const RESPONSE_OK = 0;

@@ -7,7 +7,7 @@ import {shareResult} from '../../../features/result-sharing/shareResult';
 import {selectUserName} from '../../../features/settings/settingsSlice';
 import {useAppSelector} from '../../../features/store/hooks';
 import {useTranslator} from '../../../i18n/TranslatorContext';
-import {useBusyAction} from '../../settings/useBusyAction';
+import {useBusyAction} from '../useBusyAction';
 import {useTryDispatch} from '../useTryDispatch';
 import {ResultImage} from './ResultImage';
 import {styles} from './styles';

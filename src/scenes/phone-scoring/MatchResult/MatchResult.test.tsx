@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {STRAIGHT_SETS_WIN_POINTS} from '@wristpoint/domain/testing';
 
-import {failStatements} from '../../../features/phone-scoring/testing/failStatements';
+import {failStatements} from '../../../testing/databaseFaults';
 import {
   getScoreRegion,
   pressButtons,

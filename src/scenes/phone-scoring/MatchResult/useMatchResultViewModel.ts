@@ -5,6 +5,7 @@ import {
   getReopenTimeRemainingMs,
   type MatchRecord,
   type MatchState,
+  MS_PER_SECOND,
   type Scoreboard,
 } from '@wristpoint/domain';
 
@@ -14,8 +15,6 @@ import {selectIsPhoneMatchSaved} from '../../../features/phone-scoring/phoneScor
 import {useAppDispatch, useAppSelector} from '../../../features/store/hooks';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useDoubleTapGuard} from '../useDoubleTapGuard';
-
-const MS_PER_SECOND = 1_000;
 
 export interface MatchResultViewModel {
   record: MatchRecord;

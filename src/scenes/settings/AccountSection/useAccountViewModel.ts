@@ -12,7 +12,7 @@ import {useAppDispatch, useAppSelector} from '../../../features/store/hooks';
 import {useTranslator} from '../../../i18n/TranslatorContext';
 import {useAppNavigation} from '../../../navigation/routes';
 import {describeApiFailure} from '../../common/describeApiFailure';
-import {type BusyAction, useBusyAction} from '../useBusyAction';
+import {type BusyAction, useBusyAction} from '../../common/useBusyAction';
 
 type AccountDialog = 'signOut' | 'deletion' | null;
 

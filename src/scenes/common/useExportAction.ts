@@ -2,7 +2,7 @@ import {useSnackbar} from '../../components/Snackbar';
 import {
   type ExportFormat,
   exportHistory,
-} from '../../features/csv-export/exportHistory';
+} from '../../features/export/exportHistory';
 import {useAppDispatch} from '../../features/store/hooks';
 import type {TranslationKey} from '../../i18n/translator';
 import {useTranslator} from '../../i18n/TranslatorContext';

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {ScrollView} from 'react-native';
 
-import {Chip} from '../../components/Chip';
-import {Text} from '../../components/Text';
-import {useTranslator} from '../../i18n/TranslatorContext';
+import {Chip} from '../../../components/Chip';
+import {Text} from '../../../components/Text';
+import {useTranslator} from '../../../i18n/TranslatorContext';
 import {styles} from './styles';
 
 interface RecentOpponentsProps {
@@ -25,8 +25,8 @@ export function RecentOpponents({
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.recentOpponents}
-      contentContainerStyle={styles.recentOpponentsContent}>
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}>
       <Text preset="caption" color="textSecondary">
         {translate('newMatch.recent')}
       </Text>

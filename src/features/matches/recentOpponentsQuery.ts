@@ -1,4 +1,4 @@
-import {listRecentOpponents} from '../matches/listRecentOpponents';
+import {listRecentOpponents} from './listRecentOpponents';
 import {databaseApi, queryDatabase} from '../store/databaseApi';
 
 export const {useListRecentOpponentsQuery} = databaseApi.injectEndpoints({
