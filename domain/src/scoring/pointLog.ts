@@ -72,6 +72,7 @@ function createStartScore(log: PointLog): Score {
 /** Swaps the server at the start of a game listed in `log.serverChangeGameIndexes`. */
 function correctServer(score: Score, log: PointLog): Score {
   const isCorrected =
+    log.serverChangeGameIndexes.length > 0 &&
     countGamePoints(score) === 0 &&
     log.serverChangeGameIndexes.includes(countMatchGames(score.sets));
   return isCorrected ? {...score, server: getOtherSide(score.server)} : score;

@@ -33,7 +33,8 @@ const CREATE_TABLES = [
     tiebreaks_played INTEGER NOT NULL,
     search_text TEXT NOT NULL
   )`,
-  `CREATE INDEX matches_in_history ON matches (started_at, id)
+  // With `search_text` in the index, a search reads only the rows that it finds.
+  `CREATE INDEX matches_in_history ON matches (started_at, id, search_text)
     WHERE ended_at IS NOT NULL AND deleted = 0`,
   `CREATE INDEX matches_by_month ON matches (local_month)
     WHERE ended_at IS NOT NULL AND deleted = 0`,
