@@ -14,7 +14,7 @@ import {
 } from './fieldSchemas';
 import {liveStateSchema} from './liveStateSchemas';
 
-export const MAX_WATCH_PAYLOAD_BYTES = 100_000;
+const MAX_WATCH_PAYLOAD_BYTES = 100_000;
 
 export type RejectionReason = 'too_large' | 'malformed' | 'newer_protocol';
 

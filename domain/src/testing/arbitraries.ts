@@ -45,7 +45,7 @@ export const newMatchArbitrary: fc.Arbitrary<MatchState> = fc
   .map(setup => playTestMatch('', setup));
 
 /** Mostly points, with some undos and corrections. */
-export const playActionsArbitrary: fc.Arbitrary<MatchAction[]> = fc.array(
+const playActionsArbitrary: fc.Arbitrary<MatchAction[]> = fc.array(
   fc.oneof(
     {arbitrary: fc.constantFrom('pointA', 'pointB'), weight: 45},
     {arbitrary: fc.constant('undo'), weight: 4},

@@ -1,5 +1,5 @@
-import {listRecentOpponents} from './listRecentOpponents';
 import {databaseApi, queryDatabase} from '../store/databaseApi';
+import {listRecentOpponents} from './listRecentOpponents';
 
 export const {useListRecentOpponentsQuery} = databaseApi.injectEndpoints({
   endpoints: build => ({

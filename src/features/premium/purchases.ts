@@ -1,4 +1,6 @@
 // None of these thunks rejects: a failed billing call is reported and treated as an outage.
+import {shallowEqual} from 'react-redux';
+
 import type {RestoreOutcome} from '../../services/Billing';
 import {verifyEntitlement} from '../account/verifyEntitlement';
 import type {AppThunk} from '../store/storeTypes';
@@ -35,7 +37,7 @@ export function restorePurchase(): AppThunk<Promise<PurchaseStatus>> {
     const outcome = await dispatch(callBilling('restore'));
     // Closing the payment sheet resumes the app, so a query can start before a purchase
     // completes and resolve after it. Such a response must not revoke that purchase.
-    const isStale = getState().premium !== stateBeforeQuery;
+    const isStale = !shallowEqual(getState().premium, stateBeforeQuery);
     if (!isStale || outcome.status === 'purchased') {
       dispatch(applyPurchaseOutcome(outcome));
     }

@@ -5,7 +5,6 @@ import {restoreAccount} from '../account/restoreAccount';
 import {loadLatestMatch} from '../matches/matchChanges';
 import {loadPhoneMatch} from '../phone-scoring/loadPhoneMatch';
 import {startPurchaseSync} from '../premium/startPurchaseSync';
-import {languageChanged, selectIsLanguageSet} from '../settings/settingsSlice';
 import {startSpectatorPublisher} from '../spectator/startSpectatorPublisher';
 import {startSpokenScore} from '../spoken-score/startSpokenScore';
 import type {FeatureContext} from '../store/storeTypes';
@@ -16,11 +15,7 @@ import {startWatchSync} from '../watch-sync/startWatchSync';
  * so a second call after a rejection subscribes nothing twice.
  */
 export async function startFeatures(context: FeatureContext): Promise<void> {
-  const {store, services} = context;
-  if (!selectIsLanguageSet(store.getState())) {
-    store.dispatch(languageChanged(services.deviceLocale.getLanguage()));
-  }
-
+  const {store} = context;
   await Promise.all([
     ...MATCH_SOURCES.map(source => store.dispatch(loadLatestMatch(source))),
     store.dispatch(loadPhoneMatch()),

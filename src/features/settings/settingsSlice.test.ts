@@ -55,7 +55,7 @@ it('keeps a changed setting after a restart', async () => {
   expect(selectUserName(store.getState())).toBe('Alex');
 });
 
-it('reads format version 1, with defaults for absent fields', async () => {
+it('uses the default of a field that is absent from storage', async () => {
   const {store} = await startWithStoredSettings(
     JSON.stringify({
       language: '"es"',

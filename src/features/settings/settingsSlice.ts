@@ -13,8 +13,7 @@ import {
 import {z} from 'zod';
 
 export const storedSettingsSchema = z.object({
-  /** Null until the first launch has read the device's language. */
-  language: z.enum(LANGUAGES).nullable(),
+  language: z.enum(LANGUAGES),
   defaultFormats: z.record(sportSchema, matchFormatSchema),
   /** Replaces "Me" for spectators and in shared results. Empty when not set. */
   userName: z.string(),
@@ -25,7 +24,7 @@ export const storedSettingsSchema = z.object({
 export type SettingsState = z.infer<typeof storedSettingsSchema>;
 
 const initialState: SettingsState = {
-  language: null,
+  language: 'en',
   defaultFormats: DEFAULT_FORMATS,
   userName: '',
   isHapticsEnabled: true,
@@ -56,8 +55,7 @@ export const settingsSlice = createSlice({
     },
   },
   selectors: {
-    selectIsLanguageSet: state => state.language !== null,
-    selectLanguage: state => state.language ?? 'en',
+    selectLanguage: state => state.language,
     selectDefaultFormats: state => state.defaultFormats,
     selectUserName: state => state.userName,
     selectIsHapticsEnabled: state => state.isHapticsEnabled,
@@ -74,7 +72,6 @@ export const {
 } = settingsSlice.actions;
 
 export const {
-  selectIsLanguageSet,
   selectLanguage,
   selectDefaultFormats,
   selectUserName,

@@ -32,9 +32,13 @@ export function planShareStep(share: Share): AppThunk<Promise<ShareStep>> {
       return {kind: 'wait', untilMs: share.expiresAtMs};
     }
 
+    if (share.isStopRequested) {
+      return {kind: 'delete'};
+    }
+
     // A discarded match has no row.
     const match = await findMatch(database, share.matchId);
-    if (share.isStopRequested || match === null || match.deleted) {
+    if (match === null || match.deleted) {
       return {kind: 'delete'};
     }
     const {publishedRevision} = share;

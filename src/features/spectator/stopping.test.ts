@@ -1,6 +1,7 @@
 import {discardMatch, endMatchEarly, undoLastAction} from '@wristpoint/domain';
 import {createTestRecord, playTestMatch} from '@wristpoint/domain/testing';
 
+import {failQueries} from '../../testing/databaseFaults';
 import {startTestRuntime} from '../../testing/testRuntime';
 import {endWatchMatch} from '../watch-sync/saveWatchMatches';
 import {selectIsMatchShared, shareStopRequested} from './sharingSlice';
@@ -102,6 +103,14 @@ describe('when the match ends', () => {
 
 describe('when the user stops sharing', () => {
   it('deletes the session', async () => {
+    await requestStop();
+
+    expect(await backend.getView(code)).toBeNull();
+  });
+
+  it('deletes the session when the database cannot be read', async () => {
+    await failQueries(runtime.services);
+
     await requestStop();
 
     expect(await backend.getView(code)).toBeNull();

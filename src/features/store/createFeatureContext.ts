@@ -1,5 +1,6 @@
 import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
 
+import {createSliceStorage} from '../../data/redux/sliceStorage';
 import type {AppServices} from '../../services/AppServices';
 import {createAppContext} from './appContext';
 import {databaseApi} from './databaseApi';
@@ -8,14 +9,16 @@ import type {AppDispatch, FeatureContext} from './storeTypes';
 
 /** Creates the store and everything that its thunks and listeners use. */
 export function createFeatureContext(services: AppServices): FeatureContext {
+  const {keyValueStorage, crashReporter} = services;
+  const sliceStorage = createSliceStorage(keyValueStorage);
   const appContext = createAppContext(services);
   const {middleware, startListening} = createListenerMiddleware<
     RootState,
     AppDispatch
-  >({onError: error => services.crashReporter.reportError(error)});
+  >({onError: error => crashReporter.reportError(error)});
 
   const store = configureStore({
-    reducer: createRootReducer(services),
+    reducer: createRootReducer({sliceStorage, crashReporter}),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: {extraArgument: appContext},
@@ -29,5 +32,5 @@ export function createFeatureContext(services: AppServices): FeatureContext {
     enhancers: getDefaultEnhancers => getDefaultEnhancers({autoBatch: false}),
   });
 
-  return {...appContext, store, startListening};
+  return {...appContext, store, sliceStorage, startListening};
 }

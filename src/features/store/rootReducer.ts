@@ -1,7 +1,10 @@
 import {combineReducers, type Reducer} from '@reduxjs/toolkit';
 
-import {type Persisted, persistSlice} from '../../data/redux/persistSlice';
-import type {AppServices} from '../../services/AppServices';
+import {
+  type Persisted,
+  type PersistenceContext,
+  persistSlice,
+} from '../../data/redux/persistSlice';
 import {
   accountSlice,
   type AccountState,
@@ -48,17 +51,28 @@ export interface RootState {
   watchSync: WatchSyncState;
 }
 
-export function createRootReducer(services: AppServices): Reducer<RootState> {
+/** Every slice that `createRootReducer` passes to `persistSlice`. */
+export const PERSISTED_SLICE_NAMES = [
+  'account',
+  'phoneScoring',
+  'premium',
+  'settings',
+  'sharing',
+] as const;
+
+export function createRootReducer(
+  context: PersistenceContext,
+): Reducer<RootState> {
   return combineReducers({
-    account: persistSlice(accountSlice, storedAccountSchema, services),
+    account: persistSlice(accountSlice, storedAccountSchema, context),
     phoneScoring: persistSlice(
       phoneScoringSlice,
       storedPhoneScoringSchema,
-      services,
+      context,
     ),
-    premium: persistSlice(premiumSlice, storedPremiumSchema, services),
-    settings: persistSlice(settingsSlice, storedSettingsSchema, services),
-    sharing: persistSlice(sharingSlice, storedSharingSchema, services),
+    premium: persistSlice(premiumSlice, storedPremiumSchema, context),
+    settings: persistSlice(settingsSlice, storedSettingsSchema, context),
+    sharing: persistSlice(sharingSlice, storedSharingSchema, context),
     databaseApi: databaseApi.reducer,
     latestMatches: latestMatchesSlice.reducer,
     watchSync: watchSyncSlice.reducer,

@@ -6,6 +6,7 @@ import type {
   UnknownAction,
 } from '@reduxjs/toolkit';
 
+import type {SliceStorage} from '../../data/redux/sliceStorage';
 import type {AppContext} from './appContext';
 import type {RootState} from './rootReducer';
 
@@ -25,5 +26,6 @@ export interface AppStore extends Store<RootState> {
 /** What a feature needs to run without React. */
 export interface FeatureContext extends AppContext {
   store: AppStore;
+  sliceStorage: SliceStorage;
   startListening: TypedStartListening<RootState, AppDispatch>;
 }

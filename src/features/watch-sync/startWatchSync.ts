@@ -1,4 +1,11 @@
+import {isAnyOf} from '@reduxjs/toolkit';
+
 import {historyChanged} from '../matches/matchChanges';
+import {
+  defaultFormatChanged,
+  hapticsToggled,
+  languageChanged,
+} from '../settings/settingsSlice';
 import type {FeatureContext} from '../store/storeTypes';
 import {importWatchMessage} from './importWatchData';
 import {sendWatchSettings, syncWithWatch} from './syncWithWatch';
@@ -21,12 +28,17 @@ export function startWatchSync({
   services.appLifecycle.addResumeListener(requestSync);
 
   startListening({
-    predicate: (action, state, previousState) =>
-      selectIsDataLayerAvailable(state) &&
-      (historyChanged.match(action) ||
-        state.settings !== previousState.settings),
-    effect: () =>
-      backgroundTasks.trackTask(store.dispatch(sendWatchSettings())),
+    matcher: isAnyOf(
+      historyChanged,
+      languageChanged,
+      hapticsToggled,
+      defaultFormatChanged,
+    ),
+    effect: () => {
+      if (selectIsDataLayerAvailable(store.getState())) {
+        backgroundTasks.trackTask(store.dispatch(sendWatchSettings()));
+      }
+    },
   });
 
   requestSync();

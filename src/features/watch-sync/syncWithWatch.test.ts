@@ -6,6 +6,7 @@ import {
 
 import {createTestResults} from '../../testing/testResults';
 import {createTestServices, startTestRuntime} from '../../testing/testRuntime';
+import {runWidgetTask} from '../runtime/headlessTasks';
 import {hapticsToggled} from '../settings/settingsSlice';
 
 function getSentSettings(runtime) {
@@ -31,6 +32,18 @@ it('sends a changed setting', async () => {
   await runtime.waitUntilIdle();
 
   expect(getSentSettings(runtime).haptics).toBe(false);
+});
+
+it('sends nothing after a headless task that changes no setting', async () => {
+  const runtime = await startTestRuntime();
+  const putSettings = jest.spyOn(
+    runtime.services.wearableClient,
+    'putSettings',
+  );
+
+  await runWidgetTask(runtime);
+
+  expect(putSettings).not.toHaveBeenCalled();
 });
 
 it.each([

@@ -23,9 +23,6 @@ function openTestStream() {
   return {request, eventListeners, onClose, closeStream, receiveChunk};
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it('delivers each event once when a chunk ends inside an event', () => {
   const {eventListeners, receiveChunk} = openTestStream();
 

@@ -14,7 +14,7 @@ export function createWearableClient(
       if (!(await watchModule.isApiAvailable())) {
         return 'api_unavailable';
       }
-      return toConnectionState(await watchModule.getNodeCounts());
+      return deriveConnectionState(await watchModule.getNodeCounts());
     },
 
     addConnectionListener(listener) {
@@ -48,7 +48,7 @@ export function createWearableClient(
   };
 }
 
-function toConnectionState(counts: NodeCounts): WatchConnectionState {
+function deriveConnectionState(counts: NodeCounts): WatchConnectionState {
   if (counts.reachableInstalledCount > 0) {
     return 'connected';
   }
