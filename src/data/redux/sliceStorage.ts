@@ -1,6 +1,7 @@
 import {KEY_PREFIX} from 'redux-persist';
 
 import type {KeyValueStorage} from '../../services/KeyValueStorage';
+import {createSerialQueue} from '../serialQueue';
 
 /**
  * redux-persist treats a failed read as empty storage, and overwrites the slice with its
@@ -12,6 +13,8 @@ export interface SliceStorage extends KeyValueStorage {
 
 export function createSliceStorage(storage: KeyValueStorage): SliceStorage {
   const preloadedValuesByKey = new Map<string, string | null>();
+  // AsyncStorage runs concurrent writes on a thread pool, so an older one could commit last.
+  const writeQueue = createSerialQueue();
 
   return {
     async preloadSlices(sliceNames) {
@@ -21,7 +24,8 @@ export function createSliceStorage(storage: KeyValueStorage): SliceStorage {
       }
     },
     getItem: async key => preloadedValuesByKey.get(key) ?? null,
-    setItem: (key, value) => storage.setItem(key, value),
-    removeItem: key => storage.removeItem(key),
+    setItem: (key, value) =>
+      writeQueue.enqueueTask(() => storage.setItem(key, value)),
+    removeItem: key => writeQueue.enqueueTask(() => storage.removeItem(key)),
   };
 }

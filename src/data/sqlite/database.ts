@@ -1,6 +1,7 @@
 import {DrizzleQueryError} from 'drizzle-orm';
 
 import type {SqlDatabase} from '../../services/SqlDatabase';
+import {createSerialQueue} from '../serialQueue';
 import {migrateDatabase} from './migrateDatabase';
 import {MIGRATIONS} from './migrations';
 import {createSqlClient, type SqlClient} from './sqlClient';
@@ -20,9 +21,9 @@ export interface Database {
 export function createDatabase(
   openConnection: () => Promise<SqlDatabase>,
 ): Database {
+  const queue = createSerialQueue();
   let client: SqlClient | null = null;
   let isMigrated = false;
-  let queueTail: Promise<unknown> = Promise.resolve();
 
   async function openClient(): Promise<SqlClient> {
     client ??= createSqlClient(await openConnection());
@@ -34,12 +35,9 @@ export function createDatabase(
   }
 
   function runQuery<Result>(operation: Operation<Result>): Promise<Result> {
-    const result = queueTail
-      .then(openClient)
-      .then(operation)
-      .catch(rethrowWithoutParameters);
-    queueTail = Promise.allSettled([result]);
-    return result;
+    return queue.enqueueTask(() =>
+      openClient().then(operation).catch(rethrowWithoutParameters),
+    );
   }
 
   return {

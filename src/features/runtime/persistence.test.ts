@@ -1,3 +1,5 @@
+import {setImmediate} from 'node:timers/promises';
+
 import {
   createRestartServices,
   createTestRuntime,
@@ -14,10 +16,28 @@ it('writes a change while timers are paused', async () => {
   const {store, services} = await startTestRuntime();
 
   store.dispatch(userNameChanged('Alex'));
+  await setImmediate();
 
   expect(await services.keyValueStorage.getItem(SETTINGS_KEY)).toContain(
     'Alex',
   );
+});
+
+it('keeps the later of two changes when the first write is slow', async () => {
+  const {store, services, waitUntilIdle} = await startTestRuntime();
+  const {getItem, setItem} = services.keyValueStorage;
+  jest
+    .spyOn(services.keyValueStorage, 'setItem')
+    .mockImplementationOnce(async (key, value) => {
+      await setImmediate();
+      await setItem(key, value);
+    });
+
+  store.dispatch(userNameChanged('Alex'));
+  store.dispatch(userNameChanged('Marta'));
+  await waitUntilIdle();
+
+  expect(await getItem(SETTINGS_KEY)).toContain('Marta');
 });
 
 describe('when the storage cannot be read', () => {
