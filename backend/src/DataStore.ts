@@ -20,5 +20,5 @@ export interface DataStore {
   deleteExpiredRows(now: Date): Promise<void>;
   /** Rejects when the store is unreachable. */
   checkConnection(): Promise<void>;
-  close(): Promise<void>;
+  closeConnections(): Promise<void>;
 }

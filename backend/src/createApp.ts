@@ -24,7 +24,7 @@ import {createViewerRegistry} from './spectator/createViewerRegistry';
 import {createViewerRouter} from './spectator/createViewerRouter';
 import {startExpiredRowCleanup} from './startExpiredRowCleanup';
 
-export interface AppOptions {
+interface AppOptions {
   /** The origin in spectator links, without a trailing slash. */
   publicUrl: string;
   assetsDirectory: string;
@@ -33,10 +33,10 @@ export interface AppOptions {
   androidCertFingerprints: string[];
 }
 
-export interface App {
+interface App {
   handleRequest: Express;
   /** Ends the event streams and timers. The caller closes the server and `services`. */
-  stop(): void;
+  stopStreamsAndTimers(): void;
 }
 
 export function createApp(services: BackendServices, options: AppOptions): App {
@@ -92,9 +92,9 @@ export function createApp(services: BackendServices, options: AppOptions): App {
 
   return {
     handleRequest: expressApp,
-    stop() {
+    stopStreamsAndTimers() {
       stopCleanup();
-      dependencies.viewerRegistry.close();
+      dependencies.viewerRegistry.closeRegistry();
     },
   };
 }

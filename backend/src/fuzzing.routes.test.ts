@@ -73,7 +73,7 @@ beforeEach(async () => {
   match = await shareMatch(backend);
 });
 
-afterEach(() => backend.close());
+afterEach(() => backend.stopBackend());
 
 describe.each([
   {method: 'post', route: '/auth/code', validBody: {email: EMAIL}},

@@ -13,7 +13,7 @@ beforeEach(async () => {
   backend = await startTestBackend();
 });
 
-afterEach(() => backend.close());
+afterEach(() => backend.stopBackend());
 
 function getLastLogEntry() {
   return JSON.parse(backend.logLines.at(-1));

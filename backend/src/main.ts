@@ -33,9 +33,9 @@ async function runServer(): Promise<void> {
 
   const signal = await waitForShutdownSignal();
   logger.info(`Received ${signal}, shutting down`);
-  app.stop();
-  await httpServer.close(SHUTDOWN_GRACE_PERIOD_MS);
-  await dataStore.close();
+  app.stopStreamsAndTimers();
+  await httpServer.closeServer(SHUTDOWN_GRACE_PERIOD_MS);
+  await dataStore.closeConnections();
 }
 
 function waitForShutdownSignal(): Promise<NodeJS.Signals> {

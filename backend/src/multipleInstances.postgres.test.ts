@@ -25,9 +25,12 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  viewer.close();
-  await Promise.all([playerInstance.stop(), viewerInstance.stop()]);
-  await database.drop();
+  viewer.closeStream();
+  await Promise.all([
+    playerInstance.stopInstance(),
+    viewerInstance.stopInstance(),
+  ]);
+  await database.dropDatabase();
 });
 
 it('delivers a state to a viewer on another instance', async () => {
@@ -52,7 +55,7 @@ it('shares rate limits between instances', async () => {
 
 it('sends a viewer the state that it missed during a restart', async () => {
   const port = Number(new URL(viewerInstance.url).port);
-  await viewerInstance.stop();
+  await viewerInstance.stopInstance();
   await match.publishState({seq: 2});
 
   viewerInstance = await startTestInstance(database, {port});
@@ -67,12 +70,12 @@ it('sends a viewer the state that it missed during a restart', async () => {
 describe('after the database connections are terminated', () => {
   beforeEach(async () => {
     // The trigger is disabled for this update, so that its notification is certain to be lost.
-    await database.query(`
+    await database.runQuery(`
       ALTER TABLE spectator_sessions DISABLE TRIGGER spectator_session_changed;
       UPDATE spectator_sessions SET side_a_name = 'Eva', version = version + 1;
       ALTER TABLE spectator_sessions ENABLE TRIGGER spectator_session_changed;
     `);
-    await database.query(`
+    await database.runQuery(`
       SELECT pg_terminate_backend(pid) FROM pg_stat_activity
       WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()
     `);

@@ -42,7 +42,7 @@ const configSchema = z.object({
   LOG_LEVEL: z.enum(['info', 'warn', 'error']).default('info'),
 });
 
-export type Config = z.infer<typeof configSchema>;
+type Config = z.infer<typeof configSchema>;
 
 /** Throws an error with one line for each missing or invalid variable. Blank counts as missing. */
 export function parseConfig(environment: NodeJS.ProcessEnv): Config {

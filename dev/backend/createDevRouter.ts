@@ -23,7 +23,7 @@ export function createDevRouter(
   });
 
   router.post('/dev/expire-codes', async (_request, response) => {
-    await dataStore.spectatorSessions.deleteExpired(
+    await dataStore.spectatorSessions.deleteExpiredSessions(
       new Date(Date.now() + SPECTATOR_SESSION_LIFETIME_MS),
     );
     response.sendStatus(204);

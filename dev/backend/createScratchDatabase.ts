@@ -1,10 +1,10 @@
 import {randomBytes} from 'node:crypto';
 import {Client, type QueryResultRow} from 'pg';
 
-export interface ScratchDatabase {
+interface ScratchDatabase {
   url: string;
-  query(statement: string): Promise<QueryResultRow[]>;
-  drop(): Promise<void>;
+  runQuery(statement: string): Promise<QueryResultRow[]>;
+  dropDatabase(): Promise<void>;
 }
 
 /** Creates an empty database on the server of `databaseUrl`, whose own data stays untouched. */
@@ -18,8 +18,8 @@ export async function createScratchDatabase(
 
   return {
     url: url.href,
-    query: statement => executeStatement(url.href, statement),
-    async drop() {
+    runQuery: statement => executeStatement(url.href, statement),
+    async dropDatabase() {
       await executeStatement(databaseUrl, `DROP DATABASE ${name} WITH (FORCE)`);
     },
   };

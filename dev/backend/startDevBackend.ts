@@ -16,8 +16,6 @@ interface DevBackendOptions {
   port: number;
   /** Without it, data is kept in memory. */
   databaseUrl?: string;
-  /** The origin in spectator links. Defaults to the backend's own URL. */
-  publicUrl?: string;
 }
 
 export interface DevBackend {
@@ -29,7 +27,6 @@ export interface DevBackend {
 export async function startDevBackend({
   port,
   databaseUrl,
-  publicUrl,
 }: DevBackendOptions): Promise<DevBackend> {
   const logger = createLogger('error');
   const mailbox = createMailbox();
@@ -47,7 +44,7 @@ export async function startDevBackend({
       logger,
     },
     {
-      publicUrl: publicUrl ?? httpServer.url,
+      publicUrl: httpServer.url,
       assetsDirectory,
       trustedProxyCount: 0,
       androidCertFingerprints: [],
@@ -64,9 +61,9 @@ export async function startDevBackend({
   return {
     url: httpServer.url,
     async close() {
-      app.stop();
-      await httpServer.close();
-      await dataStore.close();
+      app.stopStreamsAndTimers();
+      await httpServer.closeServer();
+      await dataStore.closeConnections();
       await rm(assetsDirectory, {recursive: true, force: true});
     },
   };

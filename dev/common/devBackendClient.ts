@@ -8,7 +8,7 @@ export interface SignInMail {
 }
 
 /** Calls the routes that only the dev backend has. */
-export interface DevBackendClient {
+interface DevBackendClient {
   /** Newest first. */
   listSignInMails(): Promise<SignInMail[]>;
   expireSpectatorCodes(): Promise<void>;

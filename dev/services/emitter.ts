@@ -1,6 +1,6 @@
 import type {Unsubscribe} from '../../src/services/Unsubscribe';
 
-export interface Emitter<Arguments extends unknown[]> {
+interface Emitter<Arguments extends unknown[]> {
   addListener(listener: (...args: Arguments) => void): Unsubscribe;
   emitEvent(...args: Arguments): void;
 }

@@ -6,7 +6,7 @@ import {Watch} from './watch';
 
 const DESKTOP_VIEWPORT = {width: 1360, height: 900};
 
-export interface Preview {
+interface Preview {
   phone: Phone;
   watch: Watch;
   /** Resizes the home-screen widget and returns it. */

@@ -4,7 +4,7 @@ export interface Account {
 }
 
 export interface AccountRepository {
-  findOrCreate(email: string): Promise<Account>;
+  findOrCreateAccount(email: string): Promise<Account>;
   /** Also deletes the account's sign-in code, auth sessions, purchases and spectator sessions. */
-  delete(account: Account): Promise<void>;
+  deleteAccount(account: Account): Promise<void>;
 }

@@ -15,7 +15,7 @@ beforeEach(async () => {
   match = await shareMatch(backend);
 });
 
-afterEach(() => backend.close());
+afterEach(() => backend.stopBackend());
 
 describe('DELETE /account', () => {
   it('leaves no row', async () => {

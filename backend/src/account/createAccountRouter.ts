@@ -16,11 +16,11 @@ export function createAccountRouter({
   rateLimits,
 }: Dependencies): Router {
   return Router().delete('/account', async (request, response) => {
-    const account = await authSessionService.authenticate(
+    const account = await authSessionService.authenticateToken(
       getBearerToken(request),
     );
     await rateLimits.codeRequestsPerEmail.deleteCounter(account.email);
-    await dataStore.accounts.delete(account);
+    await dataStore.accounts.deleteAccount(account);
     response.sendStatus(204);
   });
 }

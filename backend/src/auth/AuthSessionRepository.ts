@@ -7,8 +7,8 @@ export interface AuthSession {
 }
 
 export interface AuthSessionRepository {
-  insert(session: AuthSession): Promise<void>;
+  insertSession(session: AuthSession): Promise<void>;
   /** Returns null for an unknown or expired session. */
   findAccount(tokenHash: string, now: Date): Promise<Account | null>;
-  delete(tokenHash: string): Promise<void>;
+  deleteSession(tokenHash: string): Promise<void>;
 }

@@ -7,9 +7,9 @@ export interface SignInCode {
 
 export interface SignInCodeRepository {
   /** Replaces any earlier code of the same email. */
-  upsert(code: SignInCode): Promise<void>;
+  upsertCode(code: SignInCode): Promise<void>;
   /** Increments `attemptCount` atomically, and returns the updated code. */
   recordAttempt(email: string): Promise<SignInCode | null>;
   /** Returns true for exactly one of any concurrent calls with the stored `codeHash`. */
-  deleteIfMatching(email: string, codeHash: string): Promise<boolean>;
+  deleteMatchingCode(email: string, codeHash: string): Promise<boolean>;
 }

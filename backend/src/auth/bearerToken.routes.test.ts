@@ -14,7 +14,7 @@ beforeEach(async () => {
   backend = await startTestBackend();
 });
 
-afterEach(() => backend.close());
+afterEach(() => backend.stopBackend());
 
 describe('bearer token', () => {
   it.each([

@@ -24,15 +24,15 @@ export function createAuthRouter({
 
   router.post('/auth/code', async (request, response) => {
     const {email} = validateBody(request, signInCodeRequestSchema);
-    await rateLimits.codeRequestsPerIp.consume(getClientIpKey(request));
-    await rateLimits.codeRequestsPerEmail.consume(email);
+    await rateLimits.codeRequestsPerIp.countRequest(getClientIpKey(request));
+    await rateLimits.codeRequestsPerEmail.countRequest(email);
     await signInCodeService.sendCode(email, getRequestLanguage(request));
     response.sendStatus(204);
   });
 
   router.post('/auth/verify', async (request, response) => {
     const {email, code} = validateBody(request, signInRequestSchema);
-    await rateLimits.signInAttemptsPerIp.consume(getClientIpKey(request));
+    await rateLimits.signInAttemptsPerIp.countRequest(getClientIpKey(request));
     if (!(await signInCodeService.redeemCode(email, code))) {
       throw new ApiError('unauthorized', 'code is wrong or expired');
     }

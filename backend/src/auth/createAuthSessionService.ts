@@ -12,7 +12,7 @@ export interface AuthSessionService {
   /** Returns a new bearer token. The first sign-in creates the account. */
   issueToken(email: string): Promise<string>;
   /** Returns the account of `token`, or throws `unauthorized`. */
-  authenticate(token: string): Promise<Account>;
+  authenticateToken(token: string): Promise<Account>;
   revokeToken(token: string): Promise<void>;
 }
 
@@ -23,9 +23,9 @@ export function createAuthSessionService({
 
   return {
     async issueToken(email) {
-      const account = await accounts.findOrCreate(email);
+      const account = await accounts.findOrCreateAccount(email);
       const token = randomBytes(TOKEN_BYTES).toString('base64url');
-      await authSessions.insert({
+      await authSessions.insertSession({
         tokenHash: computeSha256(token),
         accountId: account.id,
         expiresAt: new Date(Date.now() + TOKEN_LIFETIME_MS),
@@ -33,7 +33,7 @@ export function createAuthSessionService({
       return token;
     },
 
-    async authenticate(token) {
+    async authenticateToken(token) {
       const account = await authSessions.findAccount(
         computeSha256(token),
         new Date(),
@@ -48,7 +48,7 @@ export function createAuthSessionService({
     },
 
     revokeToken(token) {
-      return authSessions.delete(computeSha256(token));
+      return authSessions.deleteSession(computeSha256(token));
     },
   };
 }

@@ -30,7 +30,7 @@ export function createSignInCodeService({
   return {
     async sendCode(email, language) {
       const code = generateCode();
-      await signInCodes.upsert({
+      await signInCodes.upsertCode({
         email,
         codeHash: await hashCode(email, code),
         attemptCount: 0,
@@ -58,7 +58,7 @@ export function createSignInCodeService({
       ) {
         return false;
       }
-      return signInCodes.deleteIfMatching(email, await hashCode(email, code));
+      return signInCodes.deleteMatchingCode(email, await hashCode(email, code));
     },
   };
 }

@@ -17,7 +17,7 @@ beforeEach(async () => {
   code = await requestSignInCode(backend);
 });
 
-afterEach(() => backend.close());
+afterEach(() => backend.stopBackend());
 
 function submitCode(typedCode: string, email = EMAIL) {
   return backend.client.post('/auth/verify').send({email, code: typedCode});

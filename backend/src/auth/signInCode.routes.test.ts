@@ -14,7 +14,7 @@ beforeEach(async () => {
   backend = await startTestBackend();
 });
 
-afterEach(() => backend.close());
+afterEach(() => backend.stopBackend());
 
 function postCodeRequest(email: string) {
   return backend.client.post('/auth/code').send({email});

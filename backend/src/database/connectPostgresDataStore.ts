@@ -56,7 +56,7 @@ export async function connectPostgresDataStore(
     },
 
     async deleteExpiredRows(now) {
-      await spectatorSessions.deleteExpired(now);
+      await spectatorSessions.deleteExpiredSessions(now);
       await database.delete(signInCodes).where(lte(signInCodes.expiresAt, now));
       await database
         .delete(authSessions)
@@ -70,8 +70,8 @@ export async function connectPostgresDataStore(
       await pool.query('SELECT 1');
     },
 
-    async close() {
-      await listener.close();
+    async closeConnections() {
+      await listener.closeConnection();
       await pool.end();
     },
   };

@@ -7,7 +7,7 @@ export function createPostgresAccountRepository(
   database: NodePgDatabase,
 ): AccountRepository {
   return {
-    async findOrCreate(email) {
+    async findOrCreateAccount(email) {
       // Unlike DO NOTHING, DO UPDATE returns the existing row.
       const [account] = await database
         .insert(accounts)
@@ -20,7 +20,7 @@ export function createPostgresAccountRepository(
       return account;
     },
 
-    async delete({id, email}) {
+    async deleteAccount({id, email}) {
       // The account goes last, so that its token can still repeat a failed request.
       await database.delete(signInCodes).where(eq(signInCodes.email, email));
       await database.delete(accounts).where(eq(accounts.id, id));

@@ -19,7 +19,7 @@ export function createPostgresAuthSessionRepository(
     .prepare('find_account_by_token_hash');
 
   return {
-    async insert(session) {
+    async insertSession(session) {
       await database.insert(authSessions).values(session);
     },
 
@@ -28,7 +28,7 @@ export function createPostgresAuthSessionRepository(
       return account ?? null;
     },
 
-    async delete(tokenHash) {
+    async deleteSession(tokenHash) {
       await database
         .delete(authSessions)
         .where(eq(authSessions.tokenHash, tokenHash));

@@ -7,7 +7,7 @@ export function createPostgresPurchaseRepository(
   database: NodePgDatabase,
 ): PurchaseRepository {
   return {
-    async find(purchaseToken) {
+    async findPurchase(purchaseToken) {
       const [purchase] = await database
         .select()
         .from(purchases)
@@ -15,14 +15,14 @@ export function createPostgresPurchaseRepository(
       return purchase ?? null;
     },
 
-    async listByAccount(accountId) {
+    async listPurchases(accountId) {
       return database
         .select()
         .from(purchases)
         .where(eq(purchases.accountId, accountId));
     },
 
-    async upsert(purchaseToken, verifiedAt) {
+    async upsertPurchase(purchaseToken, verifiedAt) {
       await database
         .insert(purchases)
         .values({purchaseToken, verifiedAt})
@@ -32,14 +32,14 @@ export function createPostgresPurchaseRepository(
         });
     },
 
-    async bindToAccount(purchaseToken, accountId) {
+    async bindPurchase(purchaseToken, accountId) {
       await database
         .update(purchases)
         .set({accountId})
         .where(eq(purchases.purchaseToken, purchaseToken));
     },
 
-    async delete(purchaseToken) {
+    async deletePurchase(purchaseToken) {
       await database
         .delete(purchases)
         .where(eq(purchases.purchaseToken, purchaseToken));

@@ -7,7 +7,7 @@ export function createPostgresSignInCodeRepository(
   database: NodePgDatabase,
 ): SignInCodeRepository {
   return {
-    async upsert(code) {
+    async upsertCode(code) {
       await database
         .insert(signInCodes)
         .values(code)
@@ -23,7 +23,7 @@ export function createPostgresSignInCodeRepository(
       return code ?? null;
     },
 
-    async deleteIfMatching(email, codeHash) {
+    async deleteMatchingCode(email, codeHash) {
       const {rowCount} = await database
         .delete(signInCodes)
         .where(

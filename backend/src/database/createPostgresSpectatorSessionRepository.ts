@@ -37,7 +37,7 @@ export function createPostgresSpectatorSessionRepository(
     .prepare('update_spectator_state');
 
   return {
-    async insert(session) {
+    async insertSession(session) {
       const [insertedSession] = await database
         .insert(sessions)
         .values(session)
@@ -46,7 +46,7 @@ export function createPostgresSpectatorSessionRepository(
       return insertedSession ?? null;
     },
 
-    async findActive(code, now) {
+    async findActiveSession(code, now) {
       const [session] = await activeSessionQuery.execute({code, now});
       return session ?? null;
     },
@@ -67,11 +67,11 @@ export function createPostgresSpectatorSessionRepository(
       await stateUpdate.execute({code, state, revisionRank, now});
     },
 
-    async delete(code) {
+    async deleteSession(code) {
       await database.delete(sessions).where(eq(sessions.code, code));
     },
 
-    async deleteExpired(now) {
+    async deleteExpiredSessions(now) {
       await database.delete(sessions).where(lte(sessions.expiresAt, now));
     },
   };

@@ -13,7 +13,7 @@ beforeEach(async () => {
   backend = await startTestBackend();
 });
 
-afterEach(() => backend.close());
+afterEach(() => backend.stopBackend());
 
 it.each([
   ['nothing after 9 minutes', 9 * MS_PER_MINUTE, 5],

@@ -13,7 +13,7 @@ const CONNECTION_CHECK_INTERVAL_MS = 1000;
 
 interface SessionChangeListener {
   emitter: SessionChangeEmitter;
-  close(): Promise<void>;
+  closeConnection(): Promise<void>;
 }
 
 /** Listens on a dedicated connection, and replaces that connection when it fails. */
@@ -68,7 +68,7 @@ export async function listenForSessionChanges(
 
   return {
     emitter,
-    async close() {
+    async closeConnection() {
       clearInterval(checkTimer);
       await pendingCheck;
       await client.end();

@@ -6,10 +6,10 @@ export interface Purchase {
 }
 
 export interface PurchaseRepository {
-  find(purchaseToken: string): Promise<Purchase | null>;
-  listByAccount(accountId: string): Promise<Purchase[]>;
+  findPurchase(purchaseToken: string): Promise<Purchase | null>;
+  listPurchases(accountId: string): Promise<Purchase[]>;
   /** Keeps the `accountId` of an existing purchase. */
-  upsert(purchaseToken: string, verifiedAt: Date): Promise<void>;
-  bindToAccount(purchaseToken: string, accountId: string): Promise<void>;
-  delete(purchaseToken: string): Promise<void>;
+  upsertPurchase(purchaseToken: string, verifiedAt: Date): Promise<void>;
+  bindPurchase(purchaseToken: string, accountId: string): Promise<void>;
+  deletePurchase(purchaseToken: string): Promise<void>;
 }

@@ -29,14 +29,14 @@ export function createEntitlementRouter({
     const account =
       request.get('Authorization') === undefined
         ? null
-        : await authSessionService.authenticate(getBearerToken(request));
+        : await authSessionService.authenticateToken(getBearerToken(request));
     const {purchaseToken} = validateBody(request, entitlementRequestSchema);
-    await rateLimits.purchaseChecksPerIp.consume(getClientIpKey(request));
+    await rateLimits.purchaseChecksPerIp.countRequest(getClientIpKey(request));
 
     const {premium, verifiedAt} =
       await entitlementService.verifyPurchase(purchaseToken);
     if (premium && account !== null) {
-      await dataStore.purchases.bindToAccount(purchaseToken, account.id);
+      await dataStore.purchases.bindPurchase(purchaseToken, account.id);
     }
     response.json({
       premium,

@@ -28,10 +28,10 @@ export function createEntitlementService({
     const verifiedAt = new Date();
     switch (verdict.status) {
       case 'purchased':
-        await purchases.upsert(purchaseToken, verifiedAt);
+        await purchases.upsertPurchase(purchaseToken, verifiedAt);
         return {premium: true, verifiedAt};
       case 'not_purchased':
-        await purchases.delete(purchaseToken);
+        await purchases.deletePurchase(purchaseToken);
         return {premium: false, verifiedAt};
       case 'unavailable':
         return getStoredEntitlement(purchaseToken, verdict.cause);
@@ -42,7 +42,7 @@ export function createEntitlementService({
     purchaseToken: string,
     cause: unknown,
   ): Promise<Entitlement> {
-    const purchase = await purchases.find(purchaseToken);
+    const purchase = await purchases.findPurchase(purchaseToken);
     if (purchase === null) {
       throw new ApiError('service_unavailable', 'Google Play is unreachable', {
         cause,
@@ -64,7 +64,7 @@ export function createEntitlementService({
   }
 
   async function hasPremium(accountId: string): Promise<boolean> {
-    for (const purchase of await purchases.listByAccount(accountId)) {
+    for (const purchase of await purchases.listPurchases(accountId)) {
       if (await isPurchaseValid(purchase)) {
         return true;
       }

@@ -8,7 +8,7 @@ beforeEach(async () => {
   playServer = await startHttpServer('127.0.0.1', 0);
 });
 
-afterEach(() => playServer.close());
+afterEach(() => playServer.closeServer());
 
 /** Returns the list to which each requested URL is added. */
 function mockPlayResponse(status: number, body: object) {

@@ -21,7 +21,7 @@ beforeEach(async () => {
   backend = await startTestBackend();
 });
 
-afterEach(() => backend.close());
+afterEach(() => backend.stopBackend());
 
 function postPurchase() {
   return backend.client.post('/entitlement/verify').send(PURCHASE);

@@ -7,7 +7,7 @@ beforeEach(async () => {
   backend = await startTestBackend();
 });
 
-afterEach(() => backend.close());
+afterEach(() => backend.stopBackend());
 
 function postJson(text: string) {
   return backend.client.post('/auth/code').type('json').send(text);
@@ -67,7 +67,7 @@ describe('errors', () => {
 
   it('hides the cause of an unexpected error', async () => {
     jest
-      .spyOn(backend.dataStore.signInCodes, 'upsert')
+      .spyOn(backend.dataStore.signInCodes, 'upsertCode')
       .mockRejectedValue(new Error('Disk full'));
 
     const response = await postJson('{"email":"ana@example.com"}').expect(500);

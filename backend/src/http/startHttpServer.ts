@@ -12,7 +12,7 @@ export interface HttpServer {
   server: Server;
   url: string;
   /** Stops listening, and closes the connections still open after `gracePeriodMs`. */
-  close(gracePeriodMs?: number): Promise<void>;
+  closeServer(gracePeriodMs?: number): Promise<void>;
 }
 
 /** Starts listening. Port 0 selects a free port. The caller adds the `request` listener. */
@@ -33,7 +33,7 @@ export async function startHttpServer(
   return {
     server,
     url: `http://${host}:${address.port}`,
-    async close(gracePeriodMs = 0) {
+    async closeServer(gracePeriodMs = 0) {
       const timer = setTimeout(
         () => server.closeAllConnections(),
         gracePeriodMs,

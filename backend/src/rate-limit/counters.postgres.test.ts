@@ -14,12 +14,14 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  await instance.stop();
-  await database.drop();
+  await instance.stopInstance();
+  await database.dropDatabase();
 });
 
 async function listCounterKeys() {
-  const rows = await database.query('SELECT key FROM rate_limits ORDER BY key');
+  const rows = await database.runQuery(
+    'SELECT key FROM rate_limits ORDER BY key',
+  );
   return rows.map(row => row.key.replace(/[0-9a-f]{64}$/, '<hash>'));
 }
 

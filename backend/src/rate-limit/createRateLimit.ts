@@ -4,16 +4,16 @@ import {RateLimitError} from '../http/ApiError';
 
 export interface RateLimit {
   /** Counts one request, and throws `RateLimitError` when it exceeds the limit. */
-  consume(key: string): Promise<void>;
+  countRequest(key: string): Promise<void>;
   /** Throws `RateLimitError` when `key` has no request left. Counts nothing. */
-  assertNotExhausted(key: string): Promise<void>;
+  assertRequestAllowed(key: string): Promise<void>;
   deleteCounter(key: string): Promise<void>;
 }
 
 /** Keys are hashed, so that `limiter` stores no readable email or IP address. */
 export function createRateLimit(limiter: RateLimiterAbstract): RateLimit {
   return {
-    async consume(key) {
+    async countRequest(key) {
       try {
         await limiter.consume(computeSha256(key));
       } catch (rejection) {
@@ -23,7 +23,7 @@ export function createRateLimit(limiter: RateLimiterAbstract): RateLimit {
       }
     },
 
-    async assertNotExhausted(key) {
+    async assertRequestAllowed(key) {
       const counter = await limiter.get(computeSha256(key));
       if (counter?.remainingPoints === 0) {
         throw new RateLimitError(counter.msBeforeNext);

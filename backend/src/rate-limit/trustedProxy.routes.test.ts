@@ -2,7 +2,7 @@ import {countStatuses, startTestBackend, type TestBackend} from '../testing';
 
 let backend: TestBackend;
 
-afterEach(() => backend.close());
+afterEach(() => backend.stopBackend());
 
 it.each([
   {trustedProxyCount: 0, proxySuffix: ''},

@@ -20,9 +20,9 @@ export interface SpectatorSession extends MatchDetails {
 
 export interface SpectatorSessionRepository {
   /** Returns null when the code is taken, or the account already shares the match. */
-  insert(session: SpectatorSession): Promise<SpectatorSession | null>;
+  insertSession(session: SpectatorSession): Promise<SpectatorSession | null>;
   /** Returns null for an unknown or expired code. */
-  findActive(code: string, now: Date): Promise<SpectatorSession | null>;
+  findActiveSession(code: string, now: Date): Promise<SpectatorSession | null>;
   /** Returns null when the account does not share `details.matchId`. */
   updateDetails(
     accountId: string,
@@ -34,8 +34,8 @@ export interface SpectatorSessionRepository {
     state: PublishedState,
     now: Date,
   ): Promise<void>;
-  delete(code: string): Promise<void>;
-  deleteExpired(now: Date): Promise<void>;
+  deleteSession(code: string): Promise<void>;
+  deleteExpiredSessions(now: Date): Promise<void>;
 }
 
 export type SessionChangeEmitter = EventEmitter<{

@@ -25,7 +25,7 @@ interface Dependencies {
 
 /** The routes that the player's phone calls. */
 export function createPublisherRouter({
-  authSessionService: {authenticate},
+  authSessionService: {authenticateToken},
   entitlementService,
   sharingService,
   rateLimits,
@@ -34,7 +34,7 @@ export function createPublisherRouter({
   const router = Router();
 
   router.post('/spectator', async (request, response) => {
-    const account = await authenticate(getBearerToken(request));
+    const account = await authenticateToken(getBearerToken(request));
     const body = validateBody(request, spectatorSessionRequestSchema);
     if (!(await entitlementService.hasPremium(account.id))) {
       throw new ApiError(
@@ -54,7 +54,7 @@ export function createPublisherRouter({
   });
 
   router.put('/spectator/:code', async (request, response) => {
-    const account = await authenticate(getBearerToken(request));
+    const account = await authenticateToken(getBearerToken(request));
     const state = validateBody(request, publishedStateSchema);
     const session = await sharingService.findSession(request.params.code);
     if (session?.accountId !== account.id) {
@@ -66,13 +66,13 @@ export function createPublisherRouter({
         `matchId: expected ${session.matchId}, received ${state.matchId}`,
       );
     }
-    await rateLimits.statesPerSession.consume(session.code);
+    await rateLimits.statesPerSession.countRequest(session.code);
     await sharingService.publishState(session, state);
     response.sendStatus(204);
   });
 
   router.delete('/spectator/:code', async (request, response) => {
-    const account = await authenticate(getBearerToken(request));
+    const account = await authenticateToken(getBearerToken(request));
     const session = await sharingService.findSession(request.params.code);
     if (session?.accountId === account.id) {
       await sharingService.stopSharing(session);
@@ -80,7 +80,7 @@ export function createPublisherRouter({
       return;
     }
     // The status below reveals whether the code exists, so it counts as a look-up.
-    await rateLimits.failedLookupsPerIp.consume(getClientIpKey(request));
+    await rateLimits.failedLookupsPerIp.countRequest(getClientIpKey(request));
     if (session !== null) {
       throw new CodeNotFoundError();
     }

@@ -18,10 +18,10 @@ export function createSessionLookup(
   return async request => {
     const clientIpKey = getClientIpKey(request);
     // Valid codes are refused too. Otherwise a correct guess would still succeed.
-    await failureLimit.assertNotExhausted(clientIpKey);
+    await failureLimit.assertRequestAllowed(clientIpKey);
     const session = await sharingService.findSession(request.params.code);
     if (session === null) {
-      await failureLimit.consume(clientIpKey);
+      await failureLimit.countRequest(clientIpKey);
       throw new CodeNotFoundError();
     }
     return session;

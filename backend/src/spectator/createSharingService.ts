@@ -45,11 +45,13 @@ export function createSharingService({
   return {
     async startSharing(accountId, details) {
       const now = new Date();
-      await sessions.deleteExpired(now);
+      await sessions.deleteExpiredSessions(now);
       for (let attempt = 0; attempt < MAX_INSERT_ATTEMPT_COUNT; attempt++) {
         const session =
           (await sessions.updateDetails(accountId, details)) ??
-          (await sessions.insert(createSession(accountId, details, now)));
+          (await sessions.insertSession(
+            createSession(accountId, details, now),
+          ));
         if (session !== null) {
           return session;
         }
@@ -62,7 +64,7 @@ export function createSharingService({
     async findSession(typedCode) {
       const code = normalizeSpectatorCode(typedCode);
       return isSpectatorCode(code)
-        ? sessions.findActive(code, new Date())
+        ? sessions.findActiveSession(code, new Date())
         : null;
     },
 
@@ -73,12 +75,12 @@ export function createSharingService({
         session.state === null ||
         isNewerRevision(state, session.state)
       ) {
-        await sessions.delete(session.code);
+        await sessions.deleteSession(session.code);
       }
     },
 
     stopSharing(session) {
-      return sessions.delete(session.code);
+      return sessions.deleteSession(session.code);
     },
   };
 }

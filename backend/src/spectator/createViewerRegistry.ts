@@ -14,10 +14,10 @@ interface Viewer {
 
 /** Keeps the viewers connected to this instance up to date. */
 export interface ViewerRegistry {
-  /** Sends the current view and each later one. Returns a function that unsubscribes. */
-  subscribe(code: string, stream: EventStream): () => void;
+  /** Sends the current view and each later one. Returns a function that removes the viewer. */
+  addViewer(code: string, stream: EventStream): () => void;
   /** Disconnects every viewer, so that it reconnects to another instance. */
-  close(): void;
+  closeRegistry(): void;
 }
 
 export function createViewerRegistry({
@@ -28,16 +28,16 @@ export function createViewerRegistry({
   const viewersByCode = new Map<string, Set<Viewer>>();
   const failedCodes = new Set<string>();
 
-  function subscribe(code: string, stream: EventStream): () => void {
+  function addViewer(code: string, stream: EventStream): () => void {
     const viewer = {stream, sentVersion: 0};
     const viewers = viewersByCode.get(code) ?? new Set();
     viewersByCode.set(code, viewers.add(viewer));
     // The read follows the registration, so no change can fall between the two.
     void refreshViewers(code);
-    return () => unsubscribe(code, viewer);
+    return () => removeViewer(code, viewer);
   }
 
-  function unsubscribe(code: string, viewer: Viewer): void {
+  function removeViewer(code: string, viewer: Viewer): void {
     const viewers = viewersByCode.get(code);
     viewers?.delete(viewer);
     if (viewers?.size === 0) {
@@ -51,7 +51,10 @@ export function createViewerRegistry({
       return;
     }
     try {
-      const session = await spectatorSessions.findActive(code, new Date());
+      const session = await spectatorSessions.findActiveSession(
+        code,
+        new Date(),
+      );
       if (session === null) {
         broadcastSharingStopped(code);
       } else {
@@ -69,19 +72,19 @@ export function createViewerRegistry({
       // Concurrent reads can complete out of order.
       if (session.version > viewer.sentVersion) {
         viewer.sentVersion = session.version;
-        viewer.stream.write(event);
+        viewer.stream.writeEvent(event);
       }
     }
   }
 
   function broadcastSharingStopped(code: string): void {
     const event = encodeEvent(SHARING_STOPPED_EVENT, {});
-    viewersByCode.get(code)?.forEach(({stream}) => stream.write(event));
+    viewersByCode.get(code)?.forEach(({stream}) => stream.writeEvent(event));
     disconnectViewers(code);
   }
 
   function disconnectViewers(code: string): void {
-    viewersByCode.get(code)?.forEach(({stream}) => stream.end());
+    viewersByCode.get(code)?.forEach(({stream}) => stream.endStream());
     viewersByCode.delete(code);
   }
 
@@ -97,8 +100,8 @@ export function createViewerRegistry({
   );
 
   return {
-    subscribe,
-    close() {
+    addViewer,
+    closeRegistry() {
       clearInterval(retryTimer);
       sessionChanges.off('changed', refreshViewers);
       sessionChanges.off('reconnected', refreshAllViewers);

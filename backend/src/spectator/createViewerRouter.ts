@@ -28,8 +28,8 @@ export function createViewerRouter({
       return;
     }
     const stream = openEventStream(response);
-    const unsubscribe = viewerRegistry.subscribe(code, stream);
-    response.once('close', unsubscribe);
+    const removeViewer = viewerRegistry.addViewer(code, stream);
+    response.once('close', removeViewer);
   });
 
   return router;

@@ -21,11 +21,11 @@ it('keeps a line break in the data inside one field', () => {
 
 it('writes a comment every 15 seconds', () => {
   const {response} = openTestStream();
-  const write = jest.spyOn(response, 'write');
+  const writeSpy = jest.spyOn(response, 'write');
 
   jest.advanceTimersByTime(30_000);
 
-  expect(write.mock.calls).toEqual([[':\n\n'], [':\n\n']]);
+  expect(writeSpy.mock.calls).toEqual([[':\n\n'], [':\n\n']]);
 });
 
 it('stops its timer when the response closes', () => {
@@ -38,9 +38,9 @@ it('stops its timer when the response closes', () => {
 
 it('disconnects a client with more than 64 KB of unread output', () => {
   const {socket, stream} = openTestStream();
-  stream.write(Buffer.alloc(65 * 1024));
+  stream.writeEvent(Buffer.alloc(65 * 1024));
 
-  stream.write(encodeEvent('message', {}));
+  stream.writeEvent(encodeEvent('message', {}));
 
   expect(socket.destroyed).toBe(true);
 });

@@ -21,8 +21,8 @@ const RESPONSE_HEADERS = {
 
 export interface EventStream {
   /** Writes the result of `encodeEvent`. */
-  write(event: Buffer): void;
-  end(): void;
+  writeEvent(event: Buffer): void;
+  endStream(): void;
 }
 
 export function encodeEvent(eventName: string, data: object): Buffer {
@@ -32,12 +32,12 @@ export function encodeEvent(eventName: string, data: object): Buffer {
 
 export function openEventStream(response: ServerResponse): EventStream {
   const keepAliveTimer = setInterval(
-    () => write(KEEP_ALIVE_COMMENT),
+    () => writeChunk(KEEP_ALIVE_COMMENT),
     KEEP_ALIVE_INTERVAL_MS,
   );
-  response.once('close', () => clearTimeout(keepAliveTimer));
+  response.once('close', () => clearInterval(keepAliveTimer));
 
-  function write(chunk: Buffer | string): void {
+  function writeChunk(chunk: Buffer | string): void {
     if (
       response.writableEnded ||
       response.writableLength > MAX_BUFFERED_BYTES
@@ -49,6 +49,6 @@ export function openEventStream(response: ServerResponse): EventStream {
   }
 
   response.writeHead(200, RESPONSE_HEADERS).flushHeaders();
-  write(`retry: ${RECONNECT_DELAY_MS}\n\n`);
-  return {write, end: () => response.end()};
+  writeChunk(`retry: ${RECONNECT_DELAY_MS}\n\n`);
+  return {writeEvent: writeChunk, endStream: () => response.end()};
 }

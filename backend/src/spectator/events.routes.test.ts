@@ -16,7 +16,7 @@ beforeEach(async () => {
   match = await shareMatch(backend);
 });
 
-afterEach(() => backend.close());
+afterEach(() => backend.stopBackend());
 
 describe('GET /spectator/:code/events', () => {
   it('sends the current view first', async () => {
@@ -77,7 +77,7 @@ describe('an open event stream', () => {
 
   it('is unaffected by a viewer that joins and leaves', async () => {
     const otherViewer = await backend.followMatch(match.code);
-    otherViewer.close();
+    otherViewer.closeStream();
 
     await match.publishState({seq: 6});
 
@@ -97,7 +97,7 @@ describe('an open event stream', () => {
     const sessions = backend.dataStore.spectatorSessions;
     const state = {...viewer.firstEvent.view.state, seq: 6};
     jest
-      .spyOn(sessions, 'findActive')
+      .spyOn(sessions, 'findActiveSession')
       .mockRejectedValueOnce(new Error('Connection terminated'));
 
     await sessions.updateStateIfNewer(match.code, state, new Date());

@@ -18,7 +18,7 @@ beforeEach(async () => {
   match = await shareMatch(backend);
 });
 
-afterEach(() => backend.close());
+afterEach(() => backend.stopBackend());
 
 describe('GET /spectator/:code', () => {
   it('returns the match, and nothing about the account', async () => {

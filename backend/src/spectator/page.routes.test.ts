@@ -15,7 +15,7 @@ beforeEach(async () => {
   match = await shareMatch(backend);
 });
 
-afterEach(() => backend.close());
+afterEach(() => backend.stopBackend());
 
 function getMatchPage() {
   return backend.client.get(`/s/${match.code}`);
@@ -73,7 +73,7 @@ describe('GET /s/:code', () => {
 
   it('returns a 500 page when the database fails', async () => {
     jest
-      .spyOn(backend.dataStore.spectatorSessions, 'findActive')
+      .spyOn(backend.dataStore.spectatorSessions, 'findActiveSession')
       .mockRejectedValue(new Error('Query timeout'));
 
     const response = await getMatchPage();

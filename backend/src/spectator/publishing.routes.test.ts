@@ -20,7 +20,7 @@ beforeEach(async () => {
   match = await shareMatch(backend);
 });
 
-afterEach(() => backend.close());
+afterEach(() => backend.stopBackend());
 
 function putState(changes: object = {}) {
   return match.player.put(match.path).send(createTestState(changes));

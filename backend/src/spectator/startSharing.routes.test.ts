@@ -17,7 +17,7 @@ beforeEach(async () => {
   player = await signInWithPremium(backend);
 });
 
-afterEach(() => backend.close());
+afterEach(() => backend.stopBackend());
 
 function postMatch(changes: object = {}) {
   return player.post('/spectator').send({...TEST_MATCH, ...changes});

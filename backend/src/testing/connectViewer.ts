@@ -21,6 +21,6 @@ export function connectViewer(url: string) {
       const {value} = await events.next();
       return value[0];
     },
-    close: () => source.close(),
+    closeStream: () => source.close(),
   };
 }

@@ -12,7 +12,7 @@ export interface TestDatabase {
   openDataStore(logger: Logger): Promise<DataStore>;
   /** Returns every row as JSON, except the rate limit counters. */
   listRows(): Promise<string[]>;
-  drop(): Promise<void>;
+  dropDatabase(): Promise<void>;
 }
 
 export async function createTestDatabase(): Promise<TestDatabase> {
@@ -28,14 +28,14 @@ export async function createPostgresTestDatabase() {
     openDataStore: (logger: Logger) =>
       connectPostgresDataStore(database.url, logger),
     async listRows() {
-      const tables = await database.query(
+      const tables = await database.runQuery(
         "SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'rate_limits'",
       );
       const selects = tables.map(
         ({tablename}) =>
           `SELECT to_json(${tablename})::text AS json FROM ${tablename}`,
       );
-      const rows = await database.query(selects.join(' UNION ALL '));
+      const rows = await database.runQuery(selects.join(' UNION ALL '));
       return rows.map(row => row.json).sort();
     },
   };
@@ -49,6 +49,6 @@ function createInMemoryTestDatabase(): TestDatabase {
       Object.values(tables)
         .flatMap(table => [...table.values()])
         .map(row => JSON.stringify(row)),
-    drop: () => Promise.resolve(),
+    dropDatabase: () => Promise.resolve(),
   };
 }

@@ -13,10 +13,10 @@ export async function startTestBackend(options?: {trustedProxyCount: number}) {
   return {
     ...instance,
     listRows: database.listRows,
-    async close() {
+    async stopBackend() {
       instance.closeViewers();
-      await instance.stop();
-      await database.drop();
+      await instance.stopInstance();
+      await database.dropDatabase();
     },
   };
 }

@@ -30,7 +30,7 @@ export async function startTestInstance(
   );
   const httpServer = await startHttpServer('127.0.0.1', port);
   httpServer.server.on('request', app.handleRequest);
-  const viewers: {close(): void}[] = [];
+  const viewers: {closeStream(): void}[] = [];
 
   return {
     url: httpServer.url,
@@ -48,11 +48,11 @@ export async function startTestInstance(
       viewers.push(viewer);
       return {...viewer, firstEvent: await viewer.readEvent()};
     },
-    closeViewers: () => viewers.forEach(viewer => viewer.close()),
-    async stop() {
-      app.stop();
-      await httpServer.close();
-      await dataStore.close();
+    closeViewers: () => viewers.forEach(viewer => viewer.closeStream()),
+    async stopInstance() {
+      app.stopStreamsAndTimers();
+      await httpServer.closeServer();
+      await dataStore.closeConnections();
     },
   };
 }

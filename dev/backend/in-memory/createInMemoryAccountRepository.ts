@@ -8,7 +8,7 @@ export function createInMemoryAccountRepository(
   sessionChanges: SessionChangeEmitter,
 ): AccountRepository {
   return {
-    async findOrCreate(email) {
+    async findOrCreateAccount(email) {
       const existingAccount = [...tables.accounts.values()].find(
         row => row.email === email,
       );
@@ -17,7 +17,7 @@ export function createInMemoryAccountRepository(
       return account;
     },
 
-    async delete({id, email}) {
+    async deleteAccount({id, email}) {
       tables.accounts.delete(id);
       tables.signInCodes.delete(email);
       deleteRows(tables.authSessions, row => row.accountId === id);

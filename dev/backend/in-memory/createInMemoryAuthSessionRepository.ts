@@ -6,7 +6,7 @@ export function createInMemoryAuthSessionRepository({
   authSessions,
 }: Tables): AuthSessionRepository {
   return {
-    async insert(session) {
+    async insertSession(session) {
       authSessions.set(session.tokenHash, session);
     },
 
@@ -18,7 +18,7 @@ export function createInMemoryAuthSessionRepository({
       return accounts.get(session.accountId) ?? null;
     },
 
-    async delete(tokenHash) {
+    async deleteSession(tokenHash) {
       authSessions.delete(tokenHash);
     },
   };

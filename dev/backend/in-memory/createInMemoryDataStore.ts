@@ -28,12 +28,12 @@ export function createInMemoryDataStore(
     createRateLimiter: options => new RateLimiterMemory(options),
 
     async deleteExpiredRows(now) {
-      await spectatorSessions.deleteExpired(now);
+      await spectatorSessions.deleteExpiredSessions(now);
       deleteRows(tables.signInCodes, row => row.expiresAt <= now);
       deleteRows(tables.authSessions, row => row.expiresAt <= now);
     },
 
     checkConnection: () => Promise.resolve(),
-    close: () => Promise.resolve(),
+    closeConnections: () => Promise.resolve(),
   };
 }

@@ -5,27 +5,27 @@ export function createInMemoryPurchaseRepository({
   purchases,
 }: Tables): PurchaseRepository {
   return {
-    async find(purchaseToken) {
+    async findPurchase(purchaseToken) {
       return purchases.get(purchaseToken) ?? null;
     },
 
-    async listByAccount(accountId) {
+    async listPurchases(accountId) {
       return [...purchases.values()].filter(row => row.accountId === accountId);
     },
 
-    async upsert(purchaseToken, verifiedAt) {
+    async upsertPurchase(purchaseToken, verifiedAt) {
       const accountId = purchases.get(purchaseToken)?.accountId ?? null;
       purchases.set(purchaseToken, {purchaseToken, accountId, verifiedAt});
     },
 
-    async bindToAccount(purchaseToken, accountId) {
+    async bindPurchase(purchaseToken, accountId) {
       const purchase = purchases.get(purchaseToken);
       if (purchase !== undefined) {
         purchases.set(purchaseToken, {...purchase, accountId});
       }
     },
 
-    async delete(purchaseToken) {
+    async deletePurchase(purchaseToken) {
       purchases.delete(purchaseToken);
     },
   };

@@ -5,7 +5,7 @@ export function createInMemorySignInCodeRepository({
   signInCodes,
 }: Tables): SignInCodeRepository {
   return {
-    async upsert(code) {
+    async upsertCode(code) {
       signInCodes.set(code.email, code);
     },
 
@@ -19,7 +19,7 @@ export function createInMemorySignInCodeRepository({
       return updatedCode;
     },
 
-    async deleteIfMatching(email, codeHash) {
+    async deleteMatchingCode(email, codeHash) {
       if (signInCodes.get(email)?.codeHash !== codeHash) {
         return false;
       }

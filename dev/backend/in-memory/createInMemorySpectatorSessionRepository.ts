@@ -10,7 +10,7 @@ export function createInMemorySpectatorSessionRepository(
   {spectatorSessions: sessions}: Tables,
   sessionChanges: SessionChangeEmitter,
 ): SpectatorSessionRepository {
-  function findByMatch(
+  function findMatchSession(
     accountId: string,
     matchId: string,
   ): SpectatorSession | undefined {
@@ -34,10 +34,10 @@ export function createInMemorySpectatorSessionRepository(
   }
 
   return {
-    async insert(session) {
+    async insertSession(session) {
       if (
         sessions.has(session.code) ||
-        findByMatch(session.accountId, session.matchId)
+        findMatchSession(session.accountId, session.matchId)
       ) {
         return null;
       }
@@ -45,13 +45,13 @@ export function createInMemorySpectatorSessionRepository(
       return session;
     },
 
-    async findActive(code, now) {
+    async findActiveSession(code, now) {
       const session = sessions.get(code);
       return session && session.expiresAt > now ? session : null;
     },
 
     async updateDetails(accountId, details) {
-      const session = findByMatch(accountId, details.matchId);
+      const session = findMatchSession(accountId, details.matchId);
       return session ? updateSession(session, details) : null;
     },
 
@@ -65,12 +65,12 @@ export function createInMemorySpectatorSessionRepository(
       }
     },
 
-    async delete(code) {
+    async deleteSession(code) {
       sessions.delete(code);
       sessionChanges.emit('changed', code);
     },
 
-    async deleteExpired(now) {
+    async deleteExpiredSessions(now) {
       const codes = deleteRows(sessions, row => row.expiresAt <= now);
       codes.forEach(code => sessionChanges.emit('changed', code));
     },

@@ -76,14 +76,14 @@ export function ChoiceRow({
 function RowLabel({label, detail}: RowText): ReactElement {
   return (
     <span className="row-label">
-      <span>{keepScoresUnbroken(label)}</span>
-      {detail && <small>{keepScoresUnbroken(detail)}</small>}
+      <span>{preventScoreWrapping(label)}</span>
+      {detail && <small>{preventScoreWrapping(detail)}</small>}
     </span>
   );
 }
 
 /** A browser would break the line after the dash of a score. */
-function keepScoresUnbroken(text: string): ReactElement[] {
+function preventScoreWrapping(text: string): ReactElement[] {
   return text.split(SCORE_PATTERN).map((part, index) => (
     <span
       key={index}

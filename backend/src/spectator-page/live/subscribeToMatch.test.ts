@@ -6,13 +6,13 @@ const view = createTestView();
 
 /** Subscribes through a transport whose status request resolves to `status`. */
 function startSubscription(status: number | null = 503) {
-  const streams: (StreamHandlers & {close: jest.Mock})[] = [];
+  const streams: (StreamHandlers & {closeStream: jest.Mock})[] = [];
   const onEvent = jest.fn();
 
   function openStream(handlers: StreamHandlers) {
-    const close = jest.fn();
-    streams.push({...handlers, close});
-    return close;
+    const closeStream = jest.fn();
+    streams.push({...handlers, closeStream});
+    return closeStream;
   }
 
   const subscription = subscribeToMatch(
@@ -67,7 +67,7 @@ describe('subscribeToMatch', () => {
 
     streams[0].onStopped();
 
-    expect(streams[0].close).toHaveBeenCalled();
+    expect(streams[0].closeStream).toHaveBeenCalled();
   });
 
   it('reports stopped when a rejected stream has status 404', async () => {
@@ -141,16 +141,16 @@ describe('subscribeToMatch', () => {
   it('closes the previous stream on reconnect', () => {
     const {subscription, streams} = startSubscription();
 
-    subscription.reconnect();
+    subscription.reopenStream();
 
-    expect(streams[0].close).toHaveBeenCalled();
+    expect(streams[0].closeStream).toHaveBeenCalled();
   });
 
   it('ignores reconnect after sharing stopped', () => {
     const {subscription, streams} = startSubscription();
     streams[0].onStopped();
 
-    subscription.reconnect();
+    subscription.reopenStream();
 
     expect(streams).toHaveLength(1);
   });

@@ -8,10 +8,10 @@ const MAX_RETRY_DELAY_MS = 15_000;
 /** A half-open connection raises no error, so a stream with no message for this long is reopened. */
 const IDLE_TIMEOUT_MS = 120_000;
 
-export interface MatchSubscription {
-  /** Reopens the stream at once. Does nothing after `close` or after sharing stopped. */
-  reconnect: () => void;
-  close: () => void;
+interface MatchSubscription {
+  /** Reopens the stream at once. Does nothing once the subscription is closed or sharing has stopped. */
+  reopenStream: () => void;
+  closeSubscription: () => void;
 }
 
 /** Keeps the event stream of a match open until sharing stops. */
@@ -72,5 +72,5 @@ export function subscribeToMatch(
   }
 
   openStream();
-  return {reconnect: openStream, close: closeSubscription};
+  return {reopenStream: openStream, closeSubscription};
 }

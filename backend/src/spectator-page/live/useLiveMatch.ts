@@ -23,7 +23,7 @@ export function useLiveMatch(initialView: SpectatorView): LiveMatch {
 
     function reconnectIfVisible(): void {
       if (!document.hidden) {
-        subscription.reconnect();
+        subscription.reopenStream();
       }
     }
 
@@ -34,7 +34,7 @@ export function useLiveMatch(initialView: SpectatorView): LiveMatch {
       for (const type of RECONNECT_EVENT_TYPES) {
         window.removeEventListener(type, reconnectIfVisible);
       }
-      subscription.close();
+      subscription.closeSubscription();
     };
   }, [initialView.code]);
 
