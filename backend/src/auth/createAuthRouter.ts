@@ -1,5 +1,6 @@
 import {signInCodeRequestSchema, signInRequestSchema} from '@wristpoint/domain';
 import {Router} from 'express';
+import {z} from 'zod';
 import {ApiError} from '../http/ApiError';
 import {getRequestLanguage} from '../http/getRequestLanguage';
 import {validateBody} from '../http/requestBody';
@@ -8,6 +9,9 @@ import {getClientIpKey} from '../rate-limit/getClientIpKey';
 import type {AuthSessionService} from './createAuthSessionService';
 import type {SignInCodeService} from './createSignInCodeService';
 import {getBearerToken} from './getBearerToken';
+
+/** Accepts any text as `code`, because a malformed code gets 401 like any other wrong one. */
+const signInAttemptSchema = signInRequestSchema.extend({code: z.string()});
 
 interface Dependencies {
   signInCodeService: SignInCodeService;
@@ -31,9 +35,13 @@ export function createAuthRouter({
   });
 
   router.post('/auth/verify', async (request, response) => {
-    const {email, code} = validateBody(request, signInRequestSchema);
+    const {email, code} = validateBody(request, signInAttemptSchema);
     await rateLimits.signInAttemptsPerIp.countRequest(getClientIpKey(request));
-    if (!(await signInCodeService.redeemCode(email, code))) {
+    const parsedCode = signInRequestSchema.shape.code.safeParse(code);
+    const isRedeemed =
+      parsedCode.success &&
+      (await signInCodeService.redeemCode(email, parsedCode.data));
+    if (!isRedeemed) {
       throw new ApiError('unauthorized', 'code is wrong or expired');
     }
     response.json({token: await authSessionService.issueToken(email)});

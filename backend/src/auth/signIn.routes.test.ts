@@ -54,6 +54,15 @@ describe('POST /auth/verify', () => {
     });
   });
 
+  it.each(['12345', '1234567', 'abcdef', ''])(
+    'returns 401 for the malformed code %j',
+    async typedCode => {
+      const response = await submitCode(typedCode);
+
+      expect(response.status).toBe(401);
+    },
+  );
+
   it('returns 401 for the code of another email', async () => {
     const response = await submitCode(code, OTHER_EMAIL);
 

@@ -1,6 +1,7 @@
 import type {ApiErrorCode} from '@wristpoint/domain';
 import type {NextFunction, Request, Response} from 'express';
 import {z} from 'zod';
+import {isDeletedAccountError} from '../database/isDeletedAccountError';
 import {ApiError, RateLimitError} from './ApiError';
 import {MAX_BODY_BYTES} from './requestBody';
 
@@ -56,6 +57,9 @@ export function prepareErrorResponse(
 function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
     return error;
+  }
+  if (isDeletedAccountError(error)) {
+    return new ApiError('unauthorized', 'Account was deleted');
   }
   const parseError = parseErrorSchema.safeParse(error);
   if (!parseError.success) {
