@@ -57,14 +57,12 @@ it('sends a viewer the state that it missed during a restart', async () => {
   const port = Number(new URL(viewerInstance.url).port);
   await viewerInstance.stopInstance();
   await match.publishState({seq: 2});
+  expect(await viewer.readEvent()).toEqual({type: 'disconnected'});
 
   viewerInstance = await startTestInstance(database, {port});
+  jest.advanceTimersByTime(1000);
 
-  let event = await viewer.readEvent();
-  while (event.type === 'disconnected') {
-    event = await viewer.readEvent();
-  }
-  expect(event).toMatchObject({view: {state: {seq: 2}}});
+  expect(await viewer.readEvent()).toMatchObject({view: {state: {seq: 2}}});
 });
 
 describe('after the database connections are terminated', () => {
@@ -76,7 +74,7 @@ describe('after the database connections are terminated', () => {
       ALTER TABLE spectator_sessions ENABLE TRIGGER spectator_session_changed;
     `);
     await database.runQuery(`
-      SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+      SELECT pg_terminate_backend(pid, timeout => 60000) FROM pg_stat_activity
       WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()
     `);
   });

@@ -110,11 +110,10 @@ describe('PUT /spectator/:code', () => {
   });
 
   it('accepts one state a second with up to 950 ms of jitter', async () => {
+    const arrivalGapsMs = [950, 50, 1950, 50, 1000, 1000];
     const statuses = [];
 
-    for (const [seq, arrivalGapMs] of [
-      950, 50, 1950, 50, 1000, 1000,
-    ].entries()) {
+    for (const [seq, arrivalGapMs] of arrivalGapsMs.entries()) {
       advanceClock(arrivalGapMs);
       const response = await putState({seq});
       statuses.push(response.status);

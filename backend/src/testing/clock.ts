@@ -1,18 +1,19 @@
-/** Freezes `Date` at 2026-05-09T10:00:00Z. Timers stay real, because sockets need them. */
+/**
+ * Freezes `Date` and `setTimeout` at 2026-05-09T10:00:00Z, so that no rate limit window or
+ * query timeout expires on a slow machine. Sockets and retry intervals need the other timers.
+ */
 export function freezeClock() {
   jest.useFakeTimers({
     now: Date.parse('2026-05-09T10:00:00Z'),
     doNotFake: [
       'clearImmediate',
       'clearInterval',
-      'clearTimeout',
       'hrtime',
       'nextTick',
       'performance',
       'queueMicrotask',
       'setImmediate',
       'setInterval',
-      'setTimeout',
     ],
   });
 }
