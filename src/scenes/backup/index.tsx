@@ -31,7 +31,7 @@ export function BackupScene(): ReactElement {
             canExport ? 'backup.create.button' : 'backup.create.lockedButton',
           )}
           isBusy={backupAction.isBusy}
-          onPress={backupAction.run}
+          onPress={backupAction.runAction}
         />
       </ActionCard>
       <ActionCard
@@ -43,7 +43,7 @@ export function BackupScene(): ReactElement {
           icon="folder-open-outline"
           label={translate('backup.restore.button')}
           isBusy={restoreAction.isBusy}
-          onPress={restoreAction.run}
+          onPress={restoreAction.runAction}
         />
       </ActionCard>
       <Text
@@ -57,7 +57,7 @@ export function BackupScene(): ReactElement {
         <RestoreResultDialog
           result={restoreResult}
           onOpenHistory={viewModel.openHistory}
-          onRetry={restoreAction.run}
+          onRetry={restoreAction.runAction}
           onClose={viewModel.dismissResult}
         />
       )}

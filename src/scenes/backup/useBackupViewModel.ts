@@ -45,6 +45,6 @@ export function useBackupViewModel(): BackupViewModel {
       setRestoreResult(null);
       navigation.popTo('Tabs', {screen: 'History'});
     },
-    goBack: () => navigation.goBack(),
+    goBack: navigation.goBack,
   };
 }

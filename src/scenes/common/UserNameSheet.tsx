@@ -22,7 +22,7 @@ export function UserNameSheet({
   const {translate} = useTranslator();
   const [name, setName] = useState(initialName);
 
-  function saveAndClose(): void {
+  function submitName(): void {
     onClose();
     onSave(name);
   }
@@ -31,13 +31,13 @@ export function UserNameSheet({
     <BottomSheet
       isVisible={isVisible}
       title={translate('settings.userName.title')}
-      onClose={saveAndClose}>
+      onClose={submitName}>
       <Section description={translate('settings.userName.description')}>
         <TextField
           label={translate('settings.userName.label')}
           value={name}
           onChangeText={setName}
-          onSubmitEditing={saveAndClose}
+          onSubmitEditing={submitName}
           maxLength={MAX_NAME_LENGTH}
           hasCounter
           autoFocus
@@ -47,7 +47,7 @@ export function UserNameSheet({
           returnKeyType="done"
         />
       </Section>
-      <Button label={translate('common.done')} onPress={saveAndClose} />
+      <Button label={translate('common.done')} onPress={submitName} />
     </BottomSheet>
   );
 }

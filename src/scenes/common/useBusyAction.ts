@@ -3,7 +3,7 @@ import {useRef, useState} from 'react';
 export interface BusyAction {
   isBusy: boolean;
   /** Does nothing while an earlier call is pending. */
-  run: () => Promise<void>;
+  runAction: () => Promise<void>;
 }
 
 /** Tracks the progress of `action`, which must handle its own errors. */
@@ -12,7 +12,7 @@ export function useBusyAction(action: () => Promise<void>): BusyAction {
   // A second tap can arrive before the render that disables the control.
   const isPendingRef = useRef(false);
 
-  async function run(): Promise<void> {
+  async function runAction(): Promise<void> {
     if (isPendingRef.current) {
       return;
     }
@@ -26,5 +26,5 @@ export function useBusyAction(action: () => Promise<void>): BusyAction {
     }
   }
 
-  return {isBusy, run};
+  return {isBusy, runAction};
 }

@@ -28,7 +28,10 @@ export function useExportAction(
     } else if (status === 'failed') {
       showSnackbar({
         message: translate('csvExport.failed'),
-        action: {label: translate('common.retry'), onPress: exportAction.run},
+        action: {
+          label: translate('common.retry'),
+          onPress: exportAction.runAction,
+        },
       });
     }
   });

@@ -28,6 +28,6 @@ export function useDefaultFormatViewModel(): DefaultFormatViewModel {
     format: defaultFormats[sport],
     setSport,
     setFormat: format => dispatch(defaultFormatChanged({sport, format})),
-    goBack: () => navigation.goBack(),
+    goBack: navigation.goBack,
   };
 }

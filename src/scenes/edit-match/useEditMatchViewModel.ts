@@ -1,6 +1,5 @@
 import type {MatchRecord} from '@wristpoint/domain';
 import {useEffect, useState} from 'react';
-import {Keyboard} from 'react-native';
 import {shallowEqual} from 'react-redux';
 
 import {useSnackbar} from '../../components/Snackbar';
@@ -49,9 +48,7 @@ export function useEditMatchViewModel(match: MatchRecord): EditMatchViewModel {
     }
   }, [isSaved, navigation]);
 
-  const saving = useBusyAction(async () => {
-    // The keyboard would cover the snackbar.
-    Keyboard.dismiss();
+  const saveAction = useBusyAction(async () => {
     const isSuccessful = await tryDispatch(
       saveMatchTexts(match.id, parseMatchTexts(texts, translator)),
       {
@@ -67,11 +64,11 @@ export function useEditMatchViewModel(match: MatchRecord): EditMatchViewModel {
   return {
     texts,
     recentOpponents: match.userSide === 'A' ? recentOpponents : [],
-    isSaving: saving.isBusy,
+    isSaving: saveAction.isBusy,
     discardPrompt,
     changeText: (field, text) =>
       setTexts(current => ({...current, [field]: text})),
-    saveChanges: hasChanges ? saving.run : navigation.goBack,
+    saveChanges: hasChanges ? saveAction.runAction : navigation.goBack,
     goBack: navigation.goBack,
   };
 }

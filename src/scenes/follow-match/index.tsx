@@ -3,6 +3,8 @@ import {View} from 'react-native';
 
 import {Button} from '../../components/Button';
 import {CodeInput} from '../../components/CodeInput';
+import {useIsShortScreen} from '../../components/hooks/useIsShortScreen';
+import {useKeyboardHeight} from '../../components/hooks/useKeyboardHeight';
 import {Illustration} from '../../components/Illustration';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
@@ -10,14 +12,14 @@ import {useTranslator} from '../../i18n/TranslatorContext';
 import type {StackSceneProps} from '../../navigation/routes';
 import {styles} from './styles';
 import {useFollowMatchViewModel} from './useFollowMatchViewModel';
-import {useIsKeyboardVisible} from './useIsKeyboardVisible';
 
 export function FollowMatchScene({
   navigation,
 }: StackSceneProps<'FollowMatch'>): ReactElement {
   const {translate} = useTranslator();
   const {code, failure, changeCode, followAction} = useFollowMatchViewModel();
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const isKeyboardVisible = useKeyboardHeight() > 0;
+  const isShortScreen = useIsShortScreen();
 
   return (
     <Screen
@@ -27,11 +29,11 @@ export function FollowMatchScene({
         <Button
           label={translate('follow.codeEntry.submit')}
           isBusy={followAction.isBusy}
-          onPress={followAction.run}
+          onPress={followAction.runAction}
         />
       }>
-      {/* Without the illustration, the code and its error fit above the keyboard. */}
-      {!isKeyboardVisible && <Illustration name="court" />}
+      {/* The illustration must not move the code and its error out of view. */}
+      {!isKeyboardVisible && !isShortScreen && <Illustration name="court" />}
       <View style={styles.intro}>
         <Text role="heading" preset="headline" align="center">
           {translate('follow.codeEntry.title')}
@@ -44,7 +46,7 @@ export function FollowMatchScene({
         label={translate('follow.codeEntry.label')}
         value={code}
         onChangeText={changeCode}
-        onSubmitEditing={() => followAction.run()}
+        onSubmitEditing={() => followAction.runAction()}
         error={failure?.title}
         errorHint={failure?.hint}
         autoFocus

@@ -195,6 +195,18 @@ describe('search', () => {
     expect(screen.getByRole('heading', {name: 'History'})).toBeVisible();
   });
 
+  it('does not hide a new result after the only match was deleted', async () => {
+    const app = await openHistory({records: records.slice(0, 1)});
+    await searchHistory(app, 'Andrés');
+    await app.pressButton(/ against /);
+    await app.pressButton('Delete match');
+    await app.pressButton('Delete');
+
+    await app.sendFromWatch(WIN_OVER_CARLOS);
+
+    expect(await screen.findByRole('button', {name: /Carlos/})).toBeVisible();
+  });
+
   it.each(['Close search', 'Show all matches'])(
     'lists every match after "%s"',
     async buttonName => {

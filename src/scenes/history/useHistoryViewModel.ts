@@ -1,7 +1,6 @@
 import {listSearchTerms, type Sport} from '@wristpoint/domain';
 import {useState} from 'react';
 
-import {useHasResultsQuery} from '../../features/history/historyApi';
 import {useHiddenMatchCount} from '../../features/history/useHiddenMatchCount';
 import {selectAccessRules} from '../../features/premium/accessRules';
 import {useAppSelector} from '../../features/store/hooks';
@@ -14,8 +13,6 @@ import {
 import {type SearchModel, useSearch} from './useSearch';
 
 export interface HistoryViewModel {
-  /** True when no result is stored, whatever the filter. */
-  isHistoryEmpty: boolean;
   list: MatchListModel;
   search: SearchModel;
   /** Undefined for all sports. */
@@ -23,7 +20,6 @@ export interface HistoryViewModel {
   hiddenMatchCount: number;
   selectSport: (sport: Sport | undefined) => void;
   clearFilters: () => void;
-  startMatch: () => void;
   openPremium: () => void;
 }
 
@@ -31,7 +27,6 @@ export function useHistoryViewModel(): HistoryViewModel {
   const navigation = useAppNavigation();
   const {translate} = useTranslator();
   const {historyLimit} = useAppSelector(selectAccessRules);
-  const {data: hasResults} = useHasResultsQuery(undefined);
   const [sport, setSport] = useState<Sport>();
   const search = useSearch();
   const list = useMatchList({
@@ -48,7 +43,6 @@ export function useHistoryViewModel(): HistoryViewModel {
   const hiddenMatchCount = useHiddenMatchCount();
 
   return {
-    isHistoryEmpty: hasResults === false,
     list,
     search,
     sport,
@@ -58,7 +52,6 @@ export function useHistoryViewModel(): HistoryViewModel {
       setSport(undefined);
       search.closeSearch();
     },
-    startMatch: () => navigation.navigate('NewMatch'),
     openPremium: () => navigation.navigate('Premium'),
   };
 }

@@ -35,7 +35,15 @@ export function GameRow({names, game}: GameRowProps): ReactElement {
         {scoreText}
       </Text>
       <View style={styles.gameDetails}>
-        <Text preset="label">{winnerName}</Text>
+        <View style={styles.gameHeader}>
+          <Text preset="label">{winnerName}</Text>
+          {game.kind !== 'hold' && (
+            <Tag
+              tone={game.kind === 'break' ? 'gold' : 'neutral'}
+              label={kindName}
+            />
+          )}
+        </View>
         <View style={styles.pointMarkers}>
           {game.pointWinners.map((side, pointIndex) => (
             <View
@@ -45,12 +53,6 @@ export function GameRow({names, game}: GameRowProps): ReactElement {
           ))}
         </View>
       </View>
-      {game.kind !== 'hold' && (
-        <Tag
-          tone={game.kind === 'break' ? 'gold' : 'neutral'}
-          label={kindName}
-        />
-      )}
     </View>
   );
 }

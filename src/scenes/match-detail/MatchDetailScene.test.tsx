@@ -106,6 +106,16 @@ describe('deletion', () => {
     expect(await screen.findByRole('button', {name: /Rival 1/})).toBeVisible();
   });
 
+  it('is cancelled when a link opens another match', async () => {
+    const app = await renderApp({records: createTestResults(2)});
+    await app.triggerEvent(() => openMatchLink(app, createTestMatchId(1001)));
+    await app.pressButton('Delete match');
+
+    await app.triggerEvent(() => openMatchLink(app, createTestMatchId(1002)));
+
+    expect(screen.queryByText('Delete this match?')).toBeNull();
+  });
+
   it('shows a failure', async () => {
     const app = await openMatchDetail(PADEL_WIN);
     await failQueries(app.services);

@@ -37,6 +37,7 @@ export function MomentumCard({match}: {match: MatchRecord}): ReactElement {
           leadB: Math.abs(Math.min(...leads)),
         })}
         onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+        {/* The key discards the clip paths that react-native-svg caches on Android. */}
         <MomentumChart key={width} leads={leads} sets={sets} width={width} />
         <View style={styles.setLabels}>
           {sets.map((set, setIndex) => (

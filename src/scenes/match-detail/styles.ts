@@ -28,6 +28,13 @@ export const styles = StyleSheet.create({
   winnerBar: {width: 3, alignSelf: 'stretch', borderRadius: radii.pill},
   gameScore: {minWidth: 40},
   gameDetails: {flex: 1, gap: spacing.xs, paddingBottom: spacing.xs},
+  gameHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
   pointMarkers: {flexDirection: 'row', flexWrap: 'wrap', gap: 3},
   pointMarker: {width: 7, height: 7, borderRadius: radii.pill},
 });

@@ -24,7 +24,8 @@ export function useMatchDetailViewModel(matchId: string): MatchDetailViewModel {
   const navigation = useAppNavigation();
   const showSnackbar = useSnackbar();
   const tryDispatch = useTryDispatch();
-  const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);
+  // A link can change `matchId` while the dialog is open.
+  const [dialogMatchId, setDialogMatchId] = useState<string | null>(null);
 
   async function undoDeletion(): Promise<void> {
     await tryDispatch(undeleteMatch(matchId), {
@@ -33,11 +34,11 @@ export function useMatchDetailViewModel(matchId: string): MatchDetailViewModel {
     });
   }
 
-  const deletion = useBusyAction(async () => {
+  const deleteAction = useBusyAction(async () => {
     const isDeleted = await tryDispatch(deleteMatch(matchId), {
       message: translate('matchDetail.delete.failed'),
     });
-    setIsDeleteDialogVisible(false);
+    setDialogMatchId(null);
     if (isDeleted) {
       navigation.goBack();
       showSnackbar({
@@ -49,12 +50,12 @@ export function useMatchDetailViewModel(matchId: string): MatchDetailViewModel {
 
   return {
     state: useStoredMatch(matchId),
-    isDeleteDialogVisible,
-    isDeleting: deletion.isBusy,
+    isDeleteDialogVisible: dialogMatchId === matchId,
+    isDeleting: deleteAction.isBusy,
     goBack: navigation.goBack,
     editMatch: () => navigation.navigate('EditMatch', {matchId}),
-    requestDeletion: () => setIsDeleteDialogVisible(true),
-    cancelDeletion: () => setIsDeleteDialogVisible(false),
-    confirmDeletion: deletion.run,
+    requestDeletion: () => setDialogMatchId(matchId),
+    cancelDeletion: () => setDialogMatchId(null),
+    confirmDeletion: deleteAction.runAction,
   };
 }

@@ -108,14 +108,19 @@ it('asks before Back loses a typed name', async () => {
 });
 
 describe('after a restart', () => {
-  it('remembers the last sport and the name of the own side', async () => {
-    await renderOverRunningMatch('', {sport: 'padel', sideAName: 'Me & Lucía'});
+  it('selects the last sport', async () => {
+    await renderOverRunningMatch('', {sport: 'padel'});
 
     expect(screen.getByRole('radio', {name: 'Padel'})).toBeChecked();
+  });
+
+  it('fills in the previous name of the user’s side', async () => {
+    await renderOverRunningMatch('', {sport: 'padel', sideAName: 'Me & Lucía'});
+
     expect(screen.getByLabelText('Your side')).toHaveDisplayValue('Me & Lucía');
   });
 
-  it('remembers no name from a match in which the user did not play', async () => {
+  it('fills in no name from a match in which the user did not play', async () => {
     await renderOverRunningMatch('', {sideAName: 'Ana', userSide: null});
 
     expect(screen.getByLabelText('Your side')).toHaveDisplayValue('');

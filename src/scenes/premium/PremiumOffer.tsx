@@ -2,12 +2,13 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {Button} from '../../components/Button';
+import {useIsShortScreen} from '../../components/hooks/useIsShortScreen';
 import {Logo} from '../../components/Logo';
 import {Screen} from '../../components/Screen';
 import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
 import {useTranslator} from '../../i18n/TranslatorContext';
-import {useIsShortScreen} from '../../components/hooks/useIsShortScreen';
+import {useIsLandscape} from '../common/useIsLandscape';
 import {BenefitList} from './BenefitList';
 import {PurchaseControls} from './PurchaseControls';
 import {styles} from './styles';
@@ -25,18 +26,21 @@ export function PremiumOffer({
 }: PremiumOfferProps): ReactElement {
   const {translate} = useTranslator();
   const isShortScreen = useIsShortScreen();
+  const isLandscape = useIsLandscape();
   const viewModel = usePremiumViewModel();
   const {isOwned, hiddenMatchCount} = viewModel;
   const doneButton = onClose && (
     <Button label={translate('common.done')} onPress={onClose} />
   );
+  const controls = isOwned ? doneButton : <PurchaseControls {...viewModel} />;
 
+  // In landscape a footer would leave no height for the benefits.
   return (
     <Screen
       isTab={isTab}
       onClose={onClose}
       contentStyle={isTab ? styles.tabContent : styles.content}
-      footer={isOwned ? doneButton : <PurchaseControls {...viewModel} />}>
+      footer={!isLandscape && controls}>
       <View style={styles.hero}>
         {!isShortScreen && <Logo size={84} />}
         <Tag tone="gold" label={translate('common.premium')} />
@@ -50,6 +54,7 @@ export function PremiumOffer({
           {translate(isOwned ? 'premium.ownedMessage' : 'premium.offerMessage')}
         </Text>
       </View>
+      {isLandscape && controls}
       <BenefitList isOwned={isOwned} hiddenMatchCount={hiddenMatchCount} />
     </Screen>
   );

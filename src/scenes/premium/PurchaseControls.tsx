@@ -33,7 +33,7 @@ export function PurchaseControls(viewModel: PremiumViewModel): ReactElement {
           icon="refresh"
           label={translate('premium.checkPayment')}
           isBusy={restoreAction.isBusy}
-          onPress={restoreAction.run}
+          onPress={restoreAction.runAction}
         />
       ) : (
         <View style={styles.buttons}>
@@ -43,7 +43,7 @@ export function PurchaseControls(viewModel: PremiumViewModel): ReactElement {
             label={translate('premium.restore')}
             isBusy={restoreAction.isBusy}
             isDisabled={buyAction.isBusy}
-            onPress={restoreAction.run}
+            onPress={restoreAction.runAction}
           />
         </View>
       )}
@@ -77,7 +77,7 @@ function BuyButton({
       }
       isBusy={price.status === 'loading' || buyAction.isBusy}
       isDisabled={restoreAction.isBusy}
-      onPress={buyAction.run}
+      onPress={buyAction.runAction}
     />
   );
 }

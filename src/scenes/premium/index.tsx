@@ -6,5 +6,5 @@ import {PremiumOffer} from './PremiumOffer';
 export function PremiumScene(): ReactElement {
   const navigation = useAppNavigation();
 
-  return <PremiumOffer onClose={() => navigation.goBack()} />;
+  return <PremiumOffer onClose={navigation.goBack} />;
 }

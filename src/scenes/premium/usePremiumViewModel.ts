@@ -9,7 +9,7 @@ import {useTranslator} from '../../i18n/TranslatorContext';
 import {type BusyAction, useBusyAction} from '../common/useBusyAction';
 import {type Price, usePrice} from './usePrice';
 
-export type PurchaseNotice =
+type PurchaseNotice =
   'pending' | 'storeUnavailable' | 'buyFailed' | 'nothingToRestore';
 
 export interface PremiumViewModel {

@@ -23,7 +23,7 @@ export function MatchesSection({
             : {tone: 'gold', label: translate('common.premium')}
         }
         isBusy={csvExportAction.isBusy}
-        onPress={csvExportAction.run}
+        onPress={csvExportAction.runAction}
       />
       <ListRow
         icon="backup-restore"

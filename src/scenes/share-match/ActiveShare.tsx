@@ -8,6 +8,7 @@ import {ConfirmDialog} from '../../components/ConfirmDialog';
 import {Screen} from '../../components/Screen';
 import type {Share} from '../../features/spectator/sharingSlice';
 import {useTranslator} from '../../i18n/TranslatorContext';
+import {useIsLandscape} from '../common/useIsLandscape';
 import {InvitationCard} from './InvitationCard';
 import {SpectatorPreview} from './SpectatorPreview';
 import {styles} from './styles';
@@ -26,25 +27,29 @@ export function ActiveShare({
 }: ActiveShareProps): ReactElement {
   const {translate} = useTranslator();
   const viewModel = useActiveShareViewModel(share);
+  const isLandscape = useIsLandscape();
 
+  const buttons = (
+    <View style={styles.actions}>
+      <Button
+        icon="share-variant"
+        label={translate('sharing.sendLink')}
+        onPress={viewModel.sendLink}
+      />
+      <Button
+        variant="text"
+        label={translate('sharing.stop.label')}
+        onPress={() => viewModel.setIsStopDialogVisible(true)}
+      />
+    </View>
+  );
+
+  // In landscape a footer would leave less height than the QR code needs.
   return (
     <Screen
       title={translate('sharing.title')}
       onBack={onBack}
-      footer={
-        <View style={styles.actions}>
-          <Button
-            icon="share-variant"
-            label={translate('sharing.sendLink')}
-            onPress={viewModel.sendLink}
-          />
-          <Button
-            variant="text"
-            label={translate('sharing.stop.label')}
-            onPress={() => viewModel.setIsStopDialogVisible(true)}
-          />
-        </View>
-      }>
+      footer={!isLandscape && buttons}>
       {share.isRetrying && (
         <Banner
           tone="warning"
@@ -58,6 +63,7 @@ export function ActiveShare({
         hasMatchEnded={match.status !== 'in_progress'}
         onCopyLink={viewModel.copyLink}
       />
+      {isLandscape && buttons}
       <SpectatorPreview match={match} isStale={share.isRetrying} />
       <ConfirmDialog
         isVisible={viewModel.isStopDialogVisible}

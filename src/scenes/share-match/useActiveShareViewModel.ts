@@ -49,7 +49,7 @@ export function useActiveShareViewModel({
     isStopDialogVisible,
     setIsStopDialogVisible,
     copyLink,
-    sendLink: sendAction.run,
+    sendLink: sendAction.runAction,
     stopSharing: () => dispatch(shareStopRequested({code})),
   };
 }

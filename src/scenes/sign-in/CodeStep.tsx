@@ -6,6 +6,7 @@ import {CodeInput} from '../../components/CodeInput';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useTranslator} from '../../i18n/TranslatorContext';
+import {useBackPress} from '../common/useBackPress';
 import {StepIntro} from './StepIntro';
 import {styles} from './styles';
 import {TextLink} from './TextLink';
@@ -13,26 +14,26 @@ import {useCodeStepViewModel} from './useCodeStepViewModel';
 
 interface CodeStepProps {
   email: string;
+  /** Also called for Back. */
   onChangeEmail: () => void;
   onSignedIn: () => void;
-  onBack: () => void;
 }
 
 export function CodeStep({
   email,
   onChangeEmail,
   onSignedIn,
-  onBack,
 }: CodeStepProps): ReactElement {
   const {translate} = useTranslator();
   const viewModel = useCodeStepViewModel(email, onSignedIn);
   const {isVerifying, failure, resendDelaySeconds, resendAction} = viewModel;
   const isResendDelayed = resendDelaySeconds > 0;
+  useBackPress(true, onChangeEmail);
 
   return (
     <Screen
       title={translate('account.signIn')}
-      onBack={onBack}
+      onBack={onChangeEmail}
       footer={
         viewModel.isCodeComplete && (
           <Button
@@ -72,7 +73,7 @@ export function CodeStep({
               : translate('account.codeStep.resend')
           }
           isDisabled={isResendDelayed || resendAction.isBusy || isVerifying}
-          onPress={resendAction.run}
+          onPress={resendAction.runAction}
         />
         <TextLink
           label={translate('account.codeStep.changeEmail')}

@@ -33,7 +33,7 @@ export function EmailStep({
         <Button
           label={translate('account.emailStep.submit')}
           isBusy={sendAction.isBusy}
-          onPress={sendAction.run}
+          onPress={sendAction.runAction}
         />
       }>
       <StepIntro icon="broadcast" title={intro.title}>
@@ -43,7 +43,7 @@ export function EmailStep({
         label={translate('account.emailStep.label')}
         value={email}
         onChangeText={changeEmail}
-        onSubmitEditing={() => sendAction.run()}
+        onSubmitEditing={() => sendAction.runAction()}
         error={isEmailInvalid ? translate('account.emailStep.invalid') : null}
         autoFocus
         autoCapitalize="none"

@@ -40,7 +40,6 @@ export function SignInForm({
       email={step.email}
       onChangeEmail={() => setStep({...step, name: 'email'})}
       onSignedIn={() => onSignedIn?.(step.email)}
-      onBack={onBack}
     />
   );
 }

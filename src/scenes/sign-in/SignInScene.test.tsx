@@ -116,8 +116,17 @@ describe('code step', () => {
     expect(await findResponseText(SIGNED_IN_TEXT)).toBeOnTheScreen();
   });
 
-  it('returns to the typed email', async () => {
-    await app.pressButton('Change email');
+  it.each(['Change email', 'Back'])(
+    'returns to the typed email on "%s"',
+    async buttonName => {
+      await app.pressButton(buttonName);
+
+      expect(screen.getByLabelText('Email')).toHaveDisplayValue(TEST_EMAIL);
+    },
+  );
+
+  it('returns to the typed email on the system Back', async () => {
+    await app.triggerEvent(() => app.services.backButton.pressBack());
 
     expect(screen.getByLabelText('Email')).toHaveDisplayValue(TEST_EMAIL);
   });

@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 
-import {useIsNarrowScreen} from '../../components/hooks/useIsNarrowScreen';
+import {useIsShortScreen} from '../../components/hooks/useIsShortScreen';
 import type {IconName} from '../../components/Icon';
 import {IconTile} from '../../components/IconTile';
 import {Text} from '../../components/Text';
@@ -13,17 +13,17 @@ interface StepIntroProps {
   children: ReactNode;
 }
 
-/** A small phone omits the icon, so that the field fits above the keyboard. */
+/** A short screen omits the icon, so that the field fits above the keyboard. */
 export function StepIntro({
   icon,
   title,
   children,
 }: StepIntroProps): ReactElement {
-  const isNarrowScreen = useIsNarrowScreen();
+  const isShortScreen = useIsShortScreen();
 
   return (
     <View style={styles.intro}>
-      {!isNarrowScreen && <IconTile icon={icon} size="large" />}
+      {!isShortScreen && <IconTile icon={icon} size="large" />}
       <Text role="heading" preset="display">
         {title}
       </Text>

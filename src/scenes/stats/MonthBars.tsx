@@ -114,7 +114,8 @@ function MonthLabel({
       preset={isYearLabel ? 'captionStrong' : 'caption'}
       color={isYearLabel ? 'text' : 'textSecondary'}
       align="center"
-      maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+      maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      style={styles.monthLabel}>
       {isYearLabel ? date.year() : formatShortMonth(month, translator)}
     </Text>
   );

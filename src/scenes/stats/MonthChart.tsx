@@ -43,7 +43,10 @@ export function MonthChart({tallies}: {tallies: MonthTally[]}): ReactElement {
         aria-label={accessibilityLabel}
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
         style={styles.chart}>
-        {width > 0 && <MonthBars tallies={latestTallies} width={width} />}
+        {/* TalkBack would focus each label inside the chart's ScrollView. */}
+        <View aria-hidden>
+          {width > 0 && <MonthBars tallies={latestTallies} width={width} />}
+        </View>
       </View>
     </Card>
   );

@@ -25,7 +25,7 @@ function listChartMonths() {
   const chart = screen.getByRole('img', {name: /March 2026: \d+ won/});
   fireEvent(chart, 'layout', {nativeEvent: {layout: {width: 324}}});
   return within(chart)
-    .getAllByText(/^\w{3,4}$/)
+    .getAllByText(/^\w{3,4}$/, {includeHiddenElements: true})
     .map(label => label.children.join(''));
 }
 

@@ -20,7 +20,7 @@ export function StatsScene(): ReactElement {
   const {translate} = useTranslator();
   const viewModel = useStatsViewModel();
   const {state, monthCount, selectPeriod} = viewModel;
-  const hasPeriod = state.kind === 'ready' || state.kind === 'empty_period';
+  const hasPeriod = state.kind === 'ready' || state.kind === 'emptyPeriod';
 
   if (state.kind === 'locked') {
     return <PremiumOffer isTab />;
@@ -53,7 +53,7 @@ export function StatsScene(): ReactElement {
           }}
         />
       )}
-      {state.kind === 'empty_period' && (
+      {state.kind === 'emptyPeriod' && (
         <EmptyState
           illustration="stats"
           title={translate('stats.emptyPeriod.title')}

@@ -13,7 +13,9 @@ export const styles = StyleSheet.create({
   chartCard: {gap: spacing.xs, paddingBottom: spacing.md},
   legend: {flexDirection: 'row', gap: spacing.md},
   chart: {minHeight: MAX_BAR_HEIGHT + 44},
-  barCount: {width: 30, marginBottom: 2},
+  // BarChart's label containers are smaller than the text, and Android clips an unsized text to them.
+  barCount: {width: 30, height: 18},
+  monthLabel: {width: 40, alignSelf: 'center'},
 
   tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   tile: {flex: 1},

@@ -14,10 +14,10 @@ import {useAppNavigation} from '../../navigation/routes';
 const DEFAULT_MONTH_COUNT = 6;
 
 type StatsState =
-  | {kind: 'loading' | 'failed' | 'locked' | 'empty' | 'empty_period'}
+  | {kind: 'loading' | 'failed' | 'locked' | 'empty' | 'emptyPeriod'}
   | {kind: 'ready'; statistics: HistoryStatistics};
 
-export interface StatsViewModel {
+interface StatsViewModel {
   state: StatsState;
   /** The length of the period, or null for all time. */
   monthCount: number | null;
@@ -73,5 +73,5 @@ function useStatsState(monthCount: number | null): StatsState {
   if (statisticsQuery.isFetching) {
     return {kind: 'loading'};
   }
-  return {kind: monthCount === null ? 'empty' : 'empty_period'};
+  return {kind: monthCount === null ? 'empty' : 'emptyPeriod'};
 }

@@ -27,7 +27,7 @@ export function WidgetGuideScene(): ReactElement {
           icon="plus"
           label={translate('widget.guide.add')}
           isBusy={pinAction.isBusy}
-          onPress={pinAction.run}
+          onPress={pinAction.runAction}
         />
       }>
       {hasLoadFailed ? (

@@ -41,6 +41,6 @@ export function useWidgetGuideViewModel(): WidgetGuideViewModel {
     hasLoadFailed: isError,
     pinAction,
     reloadRows: refetch,
-    goBack: () => navigation.goBack(),
+    goBack: navigation.goBack,
   };
 }

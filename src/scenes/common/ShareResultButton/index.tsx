@@ -12,12 +12,21 @@ import {useTryDispatch} from '../useTryDispatch';
 import {ResultImage} from './ResultImage';
 import {styles} from './styles';
 
-export function ShareResultButton({match}: {match: MatchRecord}): ReactElement {
+interface ShareResultButtonProps {
+  match: MatchRecord;
+  /** Receives each press, and calls `onPress` to accept it. Defaults to accepting every press. */
+  guardPress?: (onPress: () => void) => void;
+}
+
+export function ShareResultButton({
+  match,
+  guardPress = onPress => onPress(),
+}: ShareResultButtonProps): ReactElement {
   const {translate} = useTranslator();
   const userName = useAppSelector(selectUserName);
   const tryDispatch = useTryDispatch();
   const imageRef = useRef<View>(null);
-  const sharing = useBusyAction(async () => {
+  const shareAction = useBusyAction(async () => {
     await tryDispatch(shareResult(match, imageRef), {
       message: translate('matchDetail.share.failed'),
     });
@@ -28,8 +37,8 @@ export function ShareResultButton({match}: {match: MatchRecord}): ReactElement {
       <Button
         icon="share-variant"
         label={translate('matchDetail.share.action')}
-        isBusy={sharing.isBusy}
-        onPress={sharing.run}
+        isBusy={shareAction.isBusy}
+        onPress={() => guardPress(shareAction.runAction)}
       />
       {/* Only a view that is mounted and laid out can be captured. */}
       <View aria-hidden style={styles.offscreen}>

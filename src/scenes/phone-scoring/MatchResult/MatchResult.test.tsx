@@ -86,6 +86,16 @@ it('shares the result in one tap', async () => {
   );
 });
 
+it('shares nothing for the second tap of a double tap on the last point', async () => {
+  const app = await renderPhoneMatch(MATCH_POINT_POINTS);
+  const shareFile = jest.spyOn(app.services.shareSheet, 'shareFile');
+
+  await app.pressButton('Point to Me');
+  await app.pressButton('Share result');
+
+  expect(shareFile).not.toHaveBeenCalled();
+});
+
 it('opens the match details', async () => {
   const app = await renderWin();
 

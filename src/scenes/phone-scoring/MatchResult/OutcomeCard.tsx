@@ -17,7 +17,7 @@ import {Text} from '../../../components/Text';
 import {joinDetails} from '../../../i18n/joinDetails';
 import {formatSideName} from '../../../i18n/sideNames';
 import {useTranslator} from '../../../i18n/TranslatorContext';
-import {useIsLandscape} from '../useIsLandscape';
+import {useIsLandscape} from '../../common/useIsLandscape';
 import {styles} from './styles';
 
 const OUTCOME_ICONS: Record<MatchOutcome, IconName> = {
@@ -48,7 +48,7 @@ export function OutcomeCard({record, isSaved}: OutcomeCardProps): ReactElement {
 
   return (
     <Card variant="hero" style={styles.outcomeCard}>
-      <View style={styles.headline}>
+      <View accessible aria-live="polite" style={styles.headline}>
         <OutcomeIcon name={OUTCOME_ICONS[outcome]} />
         <Text
           role="heading"

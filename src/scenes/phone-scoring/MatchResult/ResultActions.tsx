@@ -5,7 +5,7 @@ import {Button, type ButtonAction} from '../../../components/Button';
 import {useIsNarrowScreen} from '../../../components/hooks/useIsNarrowScreen';
 import {useTranslator} from '../../../i18n/TranslatorContext';
 import {ShareResultButton} from '../../common/ShareResultButton';
-import {useIsLandscape} from '../useIsLandscape';
+import {useIsLandscape} from '../../common/useIsLandscape';
 import {styles} from './styles';
 import type {MatchResultViewModel} from './useMatchResultViewModel';
 
@@ -40,7 +40,10 @@ export function ResultActions({
           onPress={viewModel.openDetails}
         />
       </View>
-      <ShareResultButton match={viewModel.record} />
+      <ShareResultButton
+        match={viewModel.record}
+        guardPress={viewModel.guardSharePress}
+      />
     </>
   );
 }

@@ -7,7 +7,7 @@ import {Screen} from '../../../components/Screen';
 import {formatMatchStage} from '../../../i18n/matchStage';
 import {useTranslator} from '../../../i18n/TranslatorContext';
 import {SaveFailureBanner} from '../SaveFailureBanner';
-import {useIsLandscape} from '../useIsLandscape';
+import {useIsLandscape} from '../../common/useIsLandscape';
 import {OutcomeCard} from './OutcomeCard';
 import {ResultActions} from './ResultActions';
 import {styles} from './styles';

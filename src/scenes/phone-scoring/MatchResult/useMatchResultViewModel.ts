@@ -24,6 +24,7 @@ export interface MatchResultViewModel {
   undoSecondsRemaining: number;
   reopenMatch: () => void;
   openDetails: () => void;
+  guardSharePress: (onPress: () => void) => void;
   openNewMatch: () => void;
   goBack: () => void;
 }
@@ -49,6 +50,7 @@ export function useMatchResultViewModel(
       handlePress('details', () =>
         navigation.navigate('MatchDetail', {matchId: match.matchId}),
       ),
+    guardSharePress: onPress => handlePress('share', onPress),
     openNewMatch: () => navigation.replace('NewMatch'),
     goBack: navigation.goBack,
   };

@@ -12,7 +12,7 @@ import {useTranslator} from '../../../i18n/TranslatorContext';
 import {MatchMenu} from '../MatchMenu';
 import {SaveFailureBanner} from '../SaveFailureBanner';
 import {ScorePanel} from '../ScorePanel';
-import {useIsLandscape} from '../useIsLandscape';
+import {useIsLandscape} from '../../common/useIsLandscape';
 import {StatusLine} from './StatusLine';
 import {styles} from './styles';
 import {useRunningMatchViewModel} from './useRunningMatchViewModel';

@@ -19,14 +19,20 @@ it.each([
 );
 
 it.each([
-  [300, 160],
-  [166, 100],
-  [0, 32],
+  {height: 300, setCount: 1, fontScale: 1, expected: 160},
+  {height: 178, setCount: 1, fontScale: 1, expected: 100},
+  {height: 178, setCount: 1, fontScale: 1.3, expected: 88},
+  {height: 188, setCount: 5, fontScale: 1, expected: 100},
+  {height: 0, setCount: 1, fontScale: 1, expected: 32},
 ])(
-  'gives a panel %i dp high a points font size of %i',
-  (height, expectedFontSize) => {
-    const layout = calculateScorePanelLayout({width: 358, height}, 1, 1);
+  'sets pointsFontSize to $expected for $setCount sets in a height of $height dp at font scale $fontScale',
+  ({height, setCount, fontScale, expected}) => {
+    const layout = calculateScorePanelLayout(
+      {width: 358, height},
+      setCount,
+      fontScale,
+    );
 
-    expect(layout.pointsFontSize).toBeCloseTo(expectedFontSize);
+    expect(layout.pointsFontSize).toBeCloseTo(expected);
   },
 );

@@ -1,4 +1,4 @@
-import {spacing} from '../../../theme';
+import {spacing, typography} from '../../../theme';
 
 const MAX_POINTS_FONT_SIZE = 160;
 /** The widest score, "Ad", with a margin. */
@@ -17,12 +17,13 @@ export interface PanelSize {
 }
 
 /** Sizes are in dp. */
-export interface ScorePanelLayout {
+interface ScorePanelLayout {
   isCompact: boolean;
   padding: number;
   setBoxSize: number;
   /** False when the sets leave too little width for the name, and go below the points. */
   areSetsBesideName: boolean;
+  nameLineCount: number;
   pointsFontSize: number;
 }
 
@@ -38,8 +39,14 @@ export function calculateScorePanelLayout(
   const setBoxSize = isCompact ? SET_BOX_SIZES.compact : SET_BOX_SIZES.regular;
   const nameWidth = width - 2 * padding - setCount * (setBoxSize + SET_BOX_GAP);
   const areSetsBesideName = nameWidth >= MIN_NAME_WIDTH * fontScale;
-  const pointsHeight =
-    height - 2 * padding - setBoxSize * (areSetsBesideName ? 1 : 2);
+  const nameLineCount = areSetsBesideName ? 2 : 1;
+  const nameHeight =
+    nameLineCount * typography.bodyStrong.lineHeight * fontScale;
+  const nameAndSetsHeight = areSetsBesideName
+    ? Math.max(nameHeight, setBoxSize)
+    : nameHeight + setBoxSize;
+  // Android clips a text that is higher than its container.
+  const pointsHeight = height - 2 * padding - nameAndSetsHeight;
   const pointsFontSize = Math.min(
     MAX_POINTS_FONT_SIZE,
     width / POINTS_WIDTH_EM,
@@ -51,6 +58,7 @@ export function calculateScorePanelLayout(
     padding,
     setBoxSize,
     areSetsBesideName,
+    nameLineCount,
     pointsFontSize: Math.max(setBoxSize, pointsFontSize),
   };
 }

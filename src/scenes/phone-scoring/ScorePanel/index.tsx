@@ -77,6 +77,8 @@ export function ScorePanel({
         )}
         <Text
           preset={layout.isCompact || hasLongName ? 'bodyStrong' : 'title'}
+          numberOfLines={layout.nameLineCount}
+          adjustsFontSizeToFit
           style={styles.name}>
           {name}
         </Text>

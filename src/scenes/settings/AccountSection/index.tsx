@@ -65,7 +65,7 @@ export function AccountSection(): ReactElement {
         confirmLabel={signOutLabel}
         isDestructive={isSharing}
         isBusy={signOutAction.isBusy}
-        onConfirm={signOutAction.run}
+        onConfirm={signOutAction.runAction}
         onCancel={() => setDialog(null)}
       />
       <ConfirmDialog
@@ -75,7 +75,7 @@ export function AccountSection(): ReactElement {
         confirmLabel={translate('common.delete')}
         isDestructive
         isBusy={deleteAction.isBusy}
-        onConfirm={deleteAction.run}
+        onConfirm={deleteAction.runAction}
         onCancel={() => setDialog(null)}
       />
     </>
