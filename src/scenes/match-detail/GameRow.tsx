@@ -36,7 +36,9 @@ export function GameRow({names, game}: GameRowProps): ReactElement {
       </Text>
       <View style={styles.gameDetails}>
         <View style={styles.gameHeader}>
-          <Text preset="label">{winnerName}</Text>
+          <Text preset="label" style={styles.wrappingText}>
+            {winnerName}
+          </Text>
           {game.kind !== 'hold' && (
             <Tag
               tone={game.kind === 'break' ? 'gold' : 'neutral'}

@@ -31,7 +31,10 @@ export function ResultCard({match}: {match: MatchRecord}): ReactElement {
       <View style={styles.row}>
         <OutcomeBadge outcome={getMatchOutcome(match)} />
         <View style={styles.resultDetails}>
-          <Text preset={headerPreset} color="textSecondary">
+          <Text
+            preset={headerPreset}
+            color="textSecondary"
+            style={styles.wrappingText}>
             {joinDetails([
               translator.translate(`score.sports.${match.sport}`),
               formatMatchDate(match, 'weekdayTime', translator),

@@ -4,6 +4,7 @@ import {colors, radii, spacing} from '../../theme';
 
 export const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  wrappingText: {flexShrink: 1},
   sideA: {backgroundColor: colors.sideA},
   sideB: {backgroundColor: colors.sideB},
 

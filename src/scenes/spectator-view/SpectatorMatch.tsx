@@ -12,6 +12,7 @@ import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useTranslator} from '../../i18n/TranslatorContext';
 import {MatchBanners} from './MatchBanners';
+import {useIsLandscape} from '../common/useIsLandscape';
 import {styles} from './styles';
 import {useSpectatorViewModel} from './useSpectatorViewModel';
 
@@ -28,6 +29,7 @@ export function SpectatorMatch({
 }: SpectatorMatchProps): ReactElement {
   const {translate} = useTranslator();
   const isNarrowScreen = useIsNarrowScreen();
+  const isLandscape = useIsLandscape();
   const viewModel = useSpectatorViewModel(match);
   const {scoreboard, pointLog, setIsBigScoreOpen} = viewModel;
   const {view, connection} = match;
@@ -47,38 +49,44 @@ export function SpectatorMatch({
       />
     );
   }
+  const button =
+    connection === 'stopped' ? (
+      <Button
+        label={translate('follow.stopped.action')}
+        onPress={onEnterCode}
+      />
+    ) : (
+      <Button
+        variant="secondary"
+        icon="fullscreen"
+        label={translate('bigScore.title')}
+        onPress={() => setIsBigScoreOpen(true)}
+      />
+    );
+
+  // In landscape a footer would cover the points.
   return (
     <Screen
       title={<Wordmark size={isNarrowScreen ? 'small' : 'regular'} />}
       onBack={onBack}
       actions={
         <View style={styles.codePill}>
-          <Text preset="labelStrong" style={styles.code}>
+          <Text
+            preset="labelStrong"
+            maxFontSizeMultiplier={1.1}
+            style={styles.code}>
             {view.code}
           </Text>
         </View>
       }
-      footer={
-        connection === 'stopped' ? (
-          <Button
-            label={translate('follow.stopped.action')}
-            onPress={onEnterCode}
-          />
-        ) : (
-          <Button
-            variant="secondary"
-            icon="fullscreen"
-            label={translate('bigScore.title')}
-            onPress={() => setIsBigScoreOpen(true)}
-          />
-        )
-      }>
+      footer={!isLandscape && button}>
       <MatchBanners match={match} scoreboard={scoreboard} />
       <ScoreboardCard
         {...scoreProps}
         durationText={viewModel.durationText}
         statusText={viewModel.statusText}
       />
+      {isLandscape && button}
       {pointLog && (
         <LiveStatisticsCard
           pointLog={pointLog}

@@ -29,7 +29,7 @@ export function WinRateCard({tally, children}: WinRateCardProps): ReactElement {
     <Card variant="hero" style={styles.card}>
       <WinRateRing winRate={getWinRate(tally)} />
       <View style={styles.details}>
-        <Text style={styles.tally}>
+        <Text numberOfLines={2} adjustsFontSizeToFit style={styles.tally}>
           {hasTwoLines ? tallyText.replace(' · ', '\n') : tallyText}
         </Text>
         {children}

@@ -64,6 +64,8 @@ export function StatusLine({match, scoreboard}: StatusLineProps): ReactElement {
         color="textSecondary"
         align="right"
         maxFontSizeMultiplier={1.2}
+        numberOfLines={2}
+        adjustsFontSizeToFit
         style={styles.fill}>
         {formatServe(
           match,

@@ -34,7 +34,7 @@ export function RunningMatch({match}: {match: MatchState}): ReactElement {
   const undoButton = (
     <Button
       variant="secondary"
-      icon="undo"
+      icon={isNarrowScreen ? undefined : 'undo'}
       label={translate('common.undo')}
       isDisabled={!viewModel.isUndoAvailable}
       onPress={viewModel.undoPoint}
@@ -92,7 +92,11 @@ export function RunningMatch({match}: {match: MatchState}): ReactElement {
       {!isLandscape && (
         <ButtonRow>
           {undoButton}
-          <Button variant="secondary" {...shareAction} />
+          <Button
+            variant="secondary"
+            {...shareAction}
+            icon={isNarrowScreen ? undefined : shareAction.icon}
+          />
         </ButtonRow>
       )}
       {viewModel.isMenuOpen && (
