@@ -2,14 +2,14 @@ import type {ReactElement, ReactNode} from 'react';
 import {Animated, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTranslator} from '../../i18n/TranslatorContext';
-import {durationsMs, spacing} from '../../theme';
+import {durationsMs} from '../../theme';
 import {useChangeAnimation} from '../hooks/useChangeAnimation';
 import {IconButton} from '../IconButton';
 import {Overlay} from '../Overlay';
 import {Text} from '../Text';
 import {styles} from './styles';
 
-const SLIDE_DISTANCE = 96;
+const SLIDE_DISTANCE_DP = 96;
 
 export interface SheetVisibility {
   isVisible: boolean;
@@ -37,7 +37,7 @@ export function BottomSheet({
     durationsMs.overlay,
   ).interpolate({
     inputRange: [0, 1],
-    outputRange: [SLIDE_DISTANCE, 0],
+    outputRange: [SLIDE_DISTANCE_DP, 0],
   });
 
   return (
@@ -49,11 +49,7 @@ export function BottomSheet({
       <Animated.View
         style={[
           styles.sheet,
-          {
-            marginTop: insets.top + spacing.xl,
-            paddingBottom: insets.bottom,
-            transform: [{translateY}],
-          },
+          {paddingBottom: insets.bottom, transform: [{translateY}]},
         ]}>
         <View style={styles.header}>
           <Text role="heading" preset="title" style={styles.title}>

@@ -6,6 +6,7 @@ export const styles = StyleSheet.create({
     flexShrink: 1,
     width: '100%',
     maxWidth: sizes.maxContentWidth,
+    marginTop: spacing.xl,
     borderWidth: 1,
     borderBottomWidth: 0,
     borderColor: colors.border,

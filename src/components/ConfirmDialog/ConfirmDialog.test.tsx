@@ -1,9 +1,10 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {ConfirmDialog} from '.';
+import {renderComponent} from '../testing/renderComponent';
 
 function renderDialog(isVisible = true) {
   const handlers = {onConfirm: jest.fn(), onCancel: jest.fn()};
-  render(
+  renderComponent(
     <ConfirmDialog
       isVisible={isVisible}
       title="Delete this match?"

@@ -1,5 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
-import {KeyboardAvoidingView, Modal, Pressable, StyleSheet} from 'react-native';
+import {Modal, Pressable, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useKeyboardHeight} from '../hooks/useKeyboardHeight';
 import {useReducedMotion} from '../hooks/useReducedMotion';
 import {styles} from './styles';
 
@@ -13,7 +15,7 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** The modal window of sheets and dialogs. */
+/** The modal window of sheets and dialogs. `children` may extend under the navigation bar. */
 export function Overlay({
   isVisible,
   label,
@@ -22,6 +24,14 @@ export function Overlay({
   children,
 }: OverlayProps): ReactElement | null {
   const isReducedMotion = useReducedMotion();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const safeAreaPadding = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: keyboardHeight,
+  };
 
   if (!isVisible) {
     return null;
@@ -34,9 +44,7 @@ export function Overlay({
       aria-label={label}
       animationType={isReducedMotion ? 'none' : 'fade'}
       onRequestClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, styles[position]]}>
+      <View style={[styles.scrim, styles[position], safeAreaPadding]}>
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -44,7 +52,7 @@ export function Overlay({
           style={[StyleSheet.absoluteFill, styles.backdrop]}
         />
         {children}
-      </KeyboardAvoidingView>
+      </View>
     </Modal>
   );
 }

@@ -1,13 +1,8 @@
 import {type ReactElement, type ReactNode, useContext, useState} from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  type StyleProp,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import {ScrollView, type StyleProp, View, type ViewStyle} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {sizes} from '../../theme';
+import {useKeyboardHeight} from '../hooks/useKeyboardHeight';
 import {SnackbarInset} from '../Snackbar';
 import {Glow} from './Glow';
 import {ScreenFocusContext} from './ScreenFocusContext';
@@ -19,13 +14,13 @@ export {ScreenFocusContext};
 interface ScreenProps extends ScreenHeaderProps {
   /** Set to false when the body is a virtualized list or must fill the screen. */
   isScrollable?: boolean;
-  /** Lifts the limit of `sizes.maxContentWidth`. */
+  /** Removes the limit of `sizes.maxContentWidth`. */
   isFullWidth?: boolean;
   /** Overrides the padding and gap of the body. */
   contentStyle?: StyleProp<ViewStyle>;
   /** Stays below the body and above the keyboard. */
   footer?: ReactNode;
-  children?: ReactNode;
+  children: ReactNode;
 }
 
 export function Screen({
@@ -39,24 +34,24 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isFocused = useContext(ScreenFocusContext);
   const [footerHeight, setFooterHeight] = useState(0);
+  const keyboardHeight = useKeyboardHeight();
   const {isTab} = headerProps;
 
+  const tabBarHeight = isTab ? sizes.tabBar : 0;
+  const keyboardOverlap = Math.max(0, keyboardHeight - tabBarHeight);
   const snackbarInset =
-    (isTab ? sizes.tabBar : 0) + (footer ? footerHeight : 0);
+    tabBarHeight + keyboardOverlap + (footer ? footerHeight : 0);
   const safeAreaPadding = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: isTab ? 0 : insets.bottom,
+    paddingBottom: (isTab ? 0 : insets.bottom) + keyboardOverlap,
   };
 
   return (
     <View style={[styles.screen, safeAreaPadding]}>
       <Glow />
-      {/* An edge-to-edge window is not resized for the keyboard. */}
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.column, !isFullWidth && styles.limitedWidth]}>
+      <View style={[styles.column, !isFullWidth && styles.limitedWidth]}>
         <ScreenHeader {...headerProps} />
         {isScrollable ? (
           <ScrollView
@@ -79,7 +74,7 @@ export function Screen({
             {footer}
           </View>
         ) : null}
-      </KeyboardAvoidingView>
+      </View>
       {isFocused && <SnackbarInset bottom={snackbarInset} />}
     </View>
   );

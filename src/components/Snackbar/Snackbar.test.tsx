@@ -23,11 +23,14 @@ jest.useFakeTimers();
 
 describe('Snackbar', () => {
   it('announces its message to screen readers', () => {
-    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+    const announceSpy = jest.spyOn(
+      AccessibilityInfo,
+      'announceForAccessibility',
+    );
 
     openSnackbar();
 
-    expect(announce).toHaveBeenCalledWith('Match deleted');
+    expect(announceSpy).toHaveBeenCalledWith('Match deleted');
   });
 
   it('closes after 4 seconds', () => {
@@ -46,13 +49,20 @@ describe('Snackbar', () => {
     expect(screen.getByText('Match deleted')).toBeOnTheScreen();
   });
 
-  it('runs a pressed action and closes', () => {
+  it('runs a pressed action', () => {
     const onPress = jest.fn();
     openSnackbar({label: 'Undo', onPress});
 
     fireEvent.press(screen.getByRole('button', {name: 'Undo'}));
 
     expect(onPress).toHaveBeenCalledTimes(1);
+  });
+
+  it('closes when its action is pressed', () => {
+    openSnackbar({label: 'Undo', onPress: jest.fn()});
+
+    fireEvent.press(screen.getByRole('button', {name: 'Undo'}));
+
     expect(screen.queryByText('Match deleted')).toBeNull();
   });
 });

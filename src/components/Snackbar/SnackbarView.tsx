@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {KeyboardAvoidingView, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../../theme';
 import {Text} from '../Text';
@@ -22,10 +22,11 @@ export function SnackbarView({
   bottomInset,
   onDismiss,
 }: SnackbarViewProps): ReactElement {
-  const marginBottom = useSafeAreaInsets().bottom + bottomInset + spacing.sm;
+  const {bottom, left, right} = useSafeAreaInsets();
+  const marginBottom = bottom + bottomInset + spacing.sm;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+    <View style={[styles.overlay, {left, right}]}>
       <View role="status" style={[styles.snackbar, {marginBottom}]}>
         <Text preset="labelStrong" style={styles.message}>
           {message}
@@ -44,6 +45,6 @@ export function SnackbarView({
           </Touchable>
         )}
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }

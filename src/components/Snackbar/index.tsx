@@ -16,7 +16,7 @@ const ACTION_TIMEOUT_MS = 10_000;
 type ShowSnackbar = (options: SnackbarOptions) => void;
 
 interface BottomInset {
-  /** Height of the controls above the bottom safe area. */
+  /** Height in dp of the controls and the keyboard, above the bottom safe-area inset. */
   bottom: number;
 }
 

@@ -4,9 +4,8 @@ import {colors, radii, shadows, sizes, spacing} from '../../theme';
 export const styles = StyleSheet.create({
   overlay: {
     position: 'absolute',
-    inset: 0,
+    bottom: 0,
     alignItems: 'center',
-    justifyContent: 'flex-end',
     paddingHorizontal: spacing.lg,
     pointerEvents: 'box-none',
   },
