@@ -9,7 +9,8 @@ import {styles} from './styles';
 
 const MARKER_SLOT_WIDTH_EM = 1.25;
 const MARKER_SIZE_EM = 0.6;
-const LINE_HEIGHT_EM = 1.2;
+/** Below this, Android clips the accent of "Á" on the first line. */
+const LINE_HEIGHT_EM = 1.26;
 
 interface SideNameProps {
   side: Side;
@@ -18,7 +19,7 @@ interface SideNameProps {
   fontSize: number;
 }
 
-/** The marker's slot is always reserved, so the name stays still when the serve changes. */
+/** The marker's slot is always reserved, so the name does not move when the serve changes. */
 export function SideName({
   side,
   name,

@@ -4,7 +4,7 @@ import {
   SIDES,
   type Sport,
 } from '@wristpoint/domain';
-import type {ReactElement} from 'react';
+import {type ReactElement, useContext} from 'react';
 import {StatusBar, View} from 'react-native';
 import {
   SafeAreaView,
@@ -20,6 +20,7 @@ import {useTranslator} from '../../i18n/TranslatorContext';
 import {IconButton} from '../IconButton';
 import {KeyPointTag} from '../KeyPointTag';
 import {ScoreStatusTag} from '../ScoreStatusTag';
+import {ScreenFocusContext} from '../Screen';
 import {Text} from '../Text';
 import {calculatePanelLayout, type PanelLayout} from './calculatePanelLayout';
 import {SidePanel} from './SidePanel';
@@ -32,7 +33,7 @@ interface BigScoreboardProps {
   /** Follows the sport and the set in the top bar. */
   statusText?: string;
   /** Dims a running match and labels it as the last known score. */
-  isStale?: boolean;
+  isStale: boolean;
   onClose: () => void;
 }
 
@@ -42,17 +43,18 @@ export function BigScoreboard({
   sport,
   scoreboard,
   statusText,
-  isStale = false,
+  isStale,
   onClose,
 }: BigScoreboardProps): ReactElement {
   const translator = useTranslator();
+  const isFocused = useContext(ScreenFocusContext);
   const layout = usePanelLayout(scoreboard.setColumns.length);
   const isRunning = scoreboard.status === 'in_progress';
   const stage = formatMatchStage(sport, scoreboard, translator);
 
   return (
     <SafeAreaView style={styles.screen}>
-      <StatusBar hidden />
+      <StatusBar hidden={isFocused} />
       <View style={styles.topBar}>
         <IconButton
           icon="close"
@@ -80,6 +82,8 @@ export function BigScoreboard({
         role="group"
         aria-live="polite"
         aria-label={formatScoreboardLabel(names, scoreboard, translator)}
+        // Otherwise Android dims each child separately, and the gradient shows through SlantedEdge.
+        needsOffscreenAlphaCompositing
         style={[styles.panels, isRunning && isStale && styles.dimmed]}>
         {SIDES.map(side => (
           <SidePanel

@@ -12,7 +12,7 @@ export const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.lg,
   },
-  primary: {backgroundColor: colors.accent, boxShadow: shadows.primaryButton},
+  primary: {boxShadow: shadows.primaryButton},
   secondary: {
     backgroundColor: colors.surfaceRaised,
     borderWidth: 1,

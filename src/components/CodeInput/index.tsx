@@ -1,4 +1,4 @@
-import {type ReactElement, type Ref, useState} from 'react';
+import {type ReactElement, useState} from 'react';
 import {TextInput, type TextInputProps, View} from 'react-native';
 import {CODE_BOX_COUNT, CodeBoxes} from '../CodeBoxes';
 import {FieldError} from '../FieldError';
@@ -15,7 +15,6 @@ interface CodeInputProps extends Omit<
   onChangeText: (text: string) => void;
   error?: string | null;
   errorHint?: string;
-  ref?: Ref<TextInput>;
 }
 
 export function CodeInput({
@@ -52,6 +51,8 @@ export function CodeInput({
           onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
+          // Android draws the handles in a popup window, which ignores the opacity.
+          selectionHandleColor="transparent"
           style={styles.input}
         />
       </View>

@@ -35,15 +35,16 @@ export const Illustration = memo(function Illustration({
   const {height, shapes} = ILLUSTRATIONS[name];
 
   return (
-    <View
-      aria-hidden
-      style={[styles.frame, {aspectRatio: VIEW_BOX_WIDTH / height}]}>
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox={`0 0 ${VIEW_BOX_WIDTH} ${height}`}>
-        {shapes}
-      </Svg>
+    <View aria-hidden style={styles.frame}>
+      {/* On one view, Yoga would apply aspectRatio to the width before maxWidth. */}
+      <View style={{aspectRatio: VIEW_BOX_WIDTH / height}}>
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox={`0 0 ${VIEW_BOX_WIDTH} ${height}`}>
+          {shapes}
+        </Svg>
+      </View>
     </View>
   );
 });
