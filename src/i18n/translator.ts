@@ -9,7 +9,7 @@ interface PluralForms {
   other: string;
 }
 
-/** The dotted path of every translation in `Tree`, such as "history.title". */
+/** The dotted path of every translation in `Tree`, such as "history.empty.title". */
 type KeyPath<Tree> = {
   [Key in keyof Tree & string]: Tree[Key] extends string | PluralForms
     ? Key

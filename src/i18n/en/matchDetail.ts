@@ -27,7 +27,7 @@ export const matchDetail = {
     userSide: 'Your side',
     opponent: 'Opponent',
     opponents: 'Opponents',
-    sides: {A: 'First side', B: 'Second side'},
+    sides: {A: 'Side 1', B: 'Side 2'},
     notesPlaceholder: 'What worked, and what to practise',
     saved: 'Changes saved',
     saveFailed: 'Your changes could not be saved. Try again.',

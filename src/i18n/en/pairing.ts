@@ -14,8 +14,8 @@ export const pairing = {
       message: 'Your watch is paired, but doesn’t have the app yet.',
     },
     disconnected: {
-      title: 'Your watch is out of reach',
-      message: 'It reconnects by itself when it’s back in range.',
+      title: 'Your watch is out of range',
+      message: 'It reconnects by itself when it’s nearby.',
     },
     connected: {
       title: 'Your watch is connected',
@@ -68,7 +68,7 @@ export const pairing = {
       detail: 'Swipe left for the match menu.',
     },
   },
-  note: 'Matches stay safe on your watch and come across when it reconnects.',
+  note: 'Matches stay safe on your watch and sync when it reconnects.',
   openBluetoothSettings: 'Open Bluetooth settings',
   checkAgain: 'Check again',
   stillNotConnected: 'Not connected yet.',

@@ -11,7 +11,7 @@ export const widget = {
     stepsTitle: 'To add it by hand',
     steps: {
       hold: {
-        title: 'Hold your home screen',
+        title: 'Go to your home screen',
         description: 'Touch and hold an empty spot.',
       },
       find: {title: 'Tap Widgets', description: 'Find Wristpoint in the list.'},

@@ -8,7 +8,7 @@ export const account: typeof english = {
   emailStep: {
     title: 'Entra para compartir',
     message: 'Te enviaremos un código por correo. Sin contraseñas.',
-    expiredTitle: 'Vuelve a entrar',
+    expiredTitle: 'Vuelve a iniciar sesión',
     expiredMessage:
       'Tu sesión se ha cerrado en este móvil. Te enviaremos un código nuevo.',
     pausedMessage:
@@ -20,7 +20,7 @@ export const account: typeof english = {
     submit: 'Enviar código',
   },
   codeStep: {
-    title: 'Mira tu correo',
+    title: 'Revisa tu correo',
     sentTo: 'Hemos enviado un código de 6 cifras a',
     validity: 'Caduca en 10 minutos.',
     label: 'Código de acceso',

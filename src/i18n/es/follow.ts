@@ -14,12 +14,12 @@ export const follow: typeof english = {
   },
   notFound: {
     title: 'Código no encontrado',
-    hint: 'Revisa el código. Caduca a las 12\u00a0horas.',
+    hint: 'Revisa el código. Solo dura 12\u00a0horas.',
     action: 'Escribir un código',
   },
   reconnecting: {
     title: 'Reconectando…',
-    message: 'El marcador se pondrá al día solo.',
+    message: 'El marcador se actualizará automáticamente.',
   },
   stopped: {
     title: 'Ya no se comparte',

@@ -10,11 +10,11 @@ export const format: typeof english = {
   bestOf: {
     title: 'Sets',
     '1': {name: '1 set', description: 'Un set decide el partido.'},
-    '3': {name: 'Mejor de 3', description: 'Gana quien se lleve 2 sets.'},
-    '5': {name: 'Mejor de 5', description: 'Gana quien se lleve 3 sets.'},
+    '3': {name: 'Al mejor de 3', description: 'Gana quien se lleve 2 sets.'},
+    '5': {name: 'Al mejor de 5', description: 'Gana quien se lleve 3 sets.'},
   },
   deuceMode: {
-    title: 'Con 40–40',
+    title: 'En iguales',
     advantage: {
       name: 'Con ventaja',
       shortName: 'Ventaja',
@@ -48,13 +48,13 @@ export const format: typeof english = {
       description: 'A 4 juegos, con tie-break en el 4–4.',
     },
     pro: {
-      name: 'Set pro',
+      name: 'Pro set',
       shortName: 'Pro',
       description: 'A 8 juegos, con tie-break en el 8–8.',
     },
   },
   tiebreakAt6: {
-    title: 'Tie-break con 6–6',
+    title: 'Tie-break en 6–6',
     enabledDescription: 'A 7 puntos, con dos de diferencia.',
     disabledDescription: 'Se juega hasta sacar dos juegos de diferencia.',
     disabledName: 'Sin tie-break',

@@ -17,7 +17,7 @@ export const matchDetail: typeof english = {
       silver: 'Puntos de plata ganados',
       star: 'Star points ganados',
     },
-    longestRun: 'Más puntos seguidos',
+    longestRun: 'Mejor racha de puntos',
   },
   games: {
     title: 'Juego a juego',
@@ -30,7 +30,7 @@ export const matchDetail: typeof english = {
     userSide: 'Tu lado',
     opponent: 'Rival',
     opponents: 'Rivales',
-    sides: {A: 'Primer lado', B: 'Segundo lado'},
+    sides: {A: 'Lado 1', B: 'Lado 2'},
     notesPlaceholder: 'Qué ha funcionado y qué hay que entrenar',
     saved: 'Cambios guardados',
     saveFailed: 'No se han podido guardar los cambios. Inténtalo de nuevo.',

@@ -17,7 +17,7 @@ export const pairing: typeof english = {
     },
     disconnected: {
       title: 'Tu reloj está fuera de alcance',
-      message: 'Se conectará solo cuando vuelva a estar cerca.',
+      message: 'Volverá a conectarse en cuanto esté cerca.',
     },
     connected: {
       title: 'Tu reloj está conectado',
@@ -59,7 +59,7 @@ export const pairing: typeof english = {
     },
     startMatch: {
       title: 'Toca Nuevo partido en el reloj',
-      detail: 'Y luego Empezar. Recuerda tus ajustes.',
+      detail: 'Y luego Empezar. El reloj recuerda tus ajustes.',
     },
     scorePoint: {
       title: 'Toca el lado que gana el punto',

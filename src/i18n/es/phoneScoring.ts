@@ -52,7 +52,7 @@ export const phoneScoring: typeof english = {
     headlines: {
       win: 'Has ganado',
       loss: 'Has perdido',
-      draw: 'Partido empatado',
+      draw: 'Empate',
       unfinished: 'Partido abandonado',
       scored: 'Victoria de %{name}',
     },

@@ -14,12 +14,12 @@ export const score: typeof english = {
     silverPoint: 'Punto de plata',
     starPoint: 'Star point',
   },
-  statuses: {live: 'Directo', lastScore: 'Último dato', final: 'Final'},
+  statuses: {live: 'Directo', lastScore: 'Último tanteo', final: 'Final'},
   outcomes: {
     win: 'Victoria',
     loss: 'Derrota',
     draw: 'Empate',
-    unfinished: 'Sin acabar',
+    unfinished: 'Sin terminar',
     scored: 'Anotado',
   },
   outcomeInitials: {

@@ -3,7 +3,7 @@ import type {widget as english} from '../en/widget';
 export const widget: typeof english = {
   emptyTitle: 'Aún no hay partidos',
   emptyMessage: 'Aquí verás tus tres últimos resultados.',
-  bothSides: '%{nameA} vs. %{nameB}',
+  bothSides: '%{nameA} vs %{nameB}',
   guide: {
     title: 'Widget de inicio',
     previewFailed: 'No se han podido cargar tus resultados',

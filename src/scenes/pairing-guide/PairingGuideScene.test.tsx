@@ -15,7 +15,7 @@ it.each([
   ['api_unavailable', 'Wear OS isn’t set up'],
   ['not_paired', 'No watch is paired'],
   ['app_missing', 'Add Wristpoint to your watch'],
-  ['disconnected', 'Your watch is out of reach'],
+  ['disconnected', 'Your watch is out of range'],
   ['connected', 'Your watch is connected'],
 ])('names the state %s', async (connectionState, expectedHeading) => {
   await openPairingGuide(connectionState);
@@ -46,7 +46,7 @@ it('finds a watch after Check again', async () => {
   expect(await screen.findByText('Your watch is connected')).toBeVisible();
 });
 
-it('says so when Check again finds no watch', async () => {
+it('shows a snackbar when Check again finds no watch', async () => {
   const app = await openPairingGuide('not_paired');
 
   await app.pressButton('Check again');

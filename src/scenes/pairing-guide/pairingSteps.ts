@@ -1,7 +1,7 @@
 import type {pairing} from '../../i18n/en/pairing';
 import type {WatchConnectionState} from '../../features/watch-sync/watchSyncSlice';
 
-export type PairingStep = keyof typeof pairing.steps;
+type PairingStep = keyof typeof pairing.steps;
 
 /** What the user does next in each connection state. */
 export const PAIRING_STEPS: Record<WatchConnectionState, PairingStep[]> = {
