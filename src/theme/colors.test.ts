@@ -26,7 +26,7 @@ const BACKGROUNDS_BY_TEXT_COLOR = {
   textInverse: ['surfaceInverse', 'win', 'gold'],
   accentText: [...SURFACES, 'accentSurface'],
   gold: [...SURFACES, 'neutral', 'goldSurface', 'goldSurfaceRaised'],
-  win: [...SURFACES, 'winSurface'],
+  win: SURFACES,
 };
 
 describe.each(Object.entries(BACKGROUNDS_BY_TEXT_COLOR))(

@@ -21,7 +21,6 @@ export const colors = {
   accentSurface: '#341013',
 
   win: '#C0E048',
-  winSurface: '#232A10',
 
   gold: '#F1BE4C',
   goldSurface: '#221A0A',

@@ -45,7 +45,7 @@ const COMPACT_METRICS = {
   scoreFontSize: 13,
 };
 
-/** Fits all rows into the widget: a low one loses the header first, then uses smaller text. */
+/** Fits all rows into the widget: a short one omits the header first, then uses smaller text. */
 export function getWidgetLayout({widthDp, heightDp}: WidgetSize): WidgetLayout {
   const contentHeight = heightDp - 2 * VERTICAL_PADDING_DP;
   const hasHeader =

@@ -5,7 +5,7 @@ import {Icon, type IconName} from '../Icon';
 import {Text} from '../Text';
 import {styles} from './styles';
 
-type IconTileTone = 'accent' | 'gold' | 'win';
+type IconTileTone = 'accent' | 'gold';
 
 interface IconTileProps {
   /** An icon, or the number of a step. */
@@ -18,7 +18,6 @@ const TONE_COLORS: Record<IconTileTone, {fill: ColorName; content: ColorName}> =
   {
     accent: {fill: 'accentSurface', content: 'accentText'},
     gold: {fill: 'goldSurfaceRaised', content: 'gold'},
-    win: {fill: 'winSurface', content: 'win'},
   };
 
 const ICON_SIZES = {regular: 22, large: 32};

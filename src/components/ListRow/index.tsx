@@ -17,8 +17,6 @@ interface ListRowProps extends RowContent {
   /** Defaults to true for a pressable row that is not destructive and has no tag. */
   hasChevron?: boolean;
   isBusy?: boolean;
-  /** Defaults to the label, value and tag, separated by commas. */
-  accessibilityLabel?: string;
   onPress?: () => void;
 }
 
@@ -28,7 +26,6 @@ export function ListRow({
   trailing,
   hasChevron,
   isBusy = false,
-  accessibilityLabel,
   onPress,
   ...content
 }: ListRowProps): ReactElement {
@@ -57,18 +54,11 @@ export function ListRow({
   );
 
   if (onPress === undefined) {
-    return (
-      <View accessible aria-label={accessibilityLabel}>
-        {row}
-      </View>
-    );
+    return <View accessible>{row}</View>;
   }
   return (
     <Touchable
-      aria-label={
-        accessibilityLabel ??
-        [content.label, value, tag?.label].filter(Boolean).join(', ')
-      }
+      aria-label={[content.label, value, tag?.label].filter(Boolean).join(', ')}
       accessibilityHint={content.description}
       aria-busy={isBusy}
       disabled={content.isDisabled || isBusy}

@@ -30,12 +30,19 @@ describe('OptionSheet', () => {
     );
   });
 
-  it('reports the pressed option and closes', () => {
-    const {onChange, onClose} = renderSheet();
+  it('reports the pressed option', () => {
+    const {onChange} = renderSheet();
 
     fireEvent.press(screen.getByRole('radio', {name: 'Español'}));
 
     expect(onChange).toHaveBeenCalledWith('es');
+  });
+
+  it('closes when an option is pressed', () => {
+    const {onClose} = renderSheet();
+
+    fireEvent.press(screen.getByRole('radio', {name: 'Español'}));
+
     expect(onClose).toHaveBeenCalledTimes(1);
   });
 });

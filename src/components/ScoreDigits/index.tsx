@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {Animated} from 'react-native';
-import {type ColorName, durationsMs} from '../../theme';
+import {durationsMs} from '../../theme';
 import {useChangeAnimation} from '../hooks/useChangeAnimation';
 import {Text} from '../Text';
 
@@ -11,14 +11,9 @@ interface ScoreDigitsProps {
   value: string;
   /** In dp. The digits fill their panel, so the system font scale does not enlarge them. */
   fontSize: number;
-  color?: ColorName;
 }
 
-export function ScoreDigits({
-  value,
-  fontSize,
-  color,
-}: ScoreDigitsProps): ReactElement {
+export function ScoreDigits({value, fontSize}: ScoreDigitsProps): ReactElement {
   const scale = useChangeAnimation(value, durationsMs.score).interpolate({
     inputRange: [0, 1],
     outputRange: [INITIAL_SCALE, 1],
@@ -28,10 +23,9 @@ export function ScoreDigits({
     <Animated.View style={{transform: [{scale}]}}>
       <Text
         preset="display"
-        color={color}
         align="center"
         numberOfLines={1}
-        maxFontSizeMultiplier={1}
+        allowFontScaling={false}
         style={{fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO}}>
         {value}
       </Text>

@@ -17,7 +17,7 @@ import {ServerMarker} from '../ServerMarker';
 import {Text} from '../Text';
 import {styles} from './styles';
 
-const MAX_FONT_SIZE = 96;
+const MAX_FONT_SIZE_DP = 96;
 /** At this ratio the widest score, "Ad", fits a panel. */
 const FONT_SIZE_PER_WINDOW_WIDTH = 0.25;
 
@@ -27,7 +27,7 @@ const MAX_SINGLE_LINE_NAME_LENGTH = 13;
 interface SidePanelsProps {
   names: SideNames;
   scoreboard: Scoreboard;
-  isDimmed?: boolean;
+  isDimmed: boolean;
 }
 
 export function SidePanels({
@@ -38,7 +38,10 @@ export function SidePanels({
   const translator = useTranslator();
   const namePreset = getNamePreset(names, useIsNarrowScreen());
   const {width} = useWindowDimensions();
-  const fontSize = Math.min(MAX_FONT_SIZE, width * FONT_SIZE_PER_WINDOW_WIDTH);
+  const fontSize = Math.min(
+    MAX_FONT_SIZE_DP,
+    width * FONT_SIZE_PER_WINDOW_WIDTH,
+  );
 
   return (
     <View style={[styles.panels, isDimmed && styles.dimmed]}>

@@ -2,7 +2,7 @@ import {type ReactElement, useEffect, useState} from 'react';
 import {Animated, type DimensionValue, View} from 'react-native';
 import {useTranslator} from '../../i18n/TranslatorContext';
 import {durationsMs, opacities} from '../../theme';
-import {createTiming} from '../hooks/createTiming';
+import {createProgressAnimation} from '../hooks/createProgressAnimation';
 import {useReducedMotion} from '../hooks/useReducedMotion';
 import {styles} from './styles';
 
@@ -29,7 +29,7 @@ export function Skeleton({
       return;
     }
     const animation = Animated.loop(
-      createTiming(progress, 1, durationsMs.pulse),
+      createProgressAnimation(progress, durationsMs.pulse),
     );
     animation.start();
     return () => animation.stop();

@@ -4,7 +4,10 @@ import {type RowContent, RowLayout} from '../ListRow';
 import {Touchable} from '../Touchable';
 import {styles} from './styles';
 
-interface SwitchRowProps extends Omit<RowContent, 'isDestructive'> {
+interface SwitchRowProps extends Pick<
+  RowContent,
+  'label' | 'description' | 'icon'
+> {
   value: boolean;
   onChange: (value: boolean) => void;
 }
@@ -21,7 +24,6 @@ export function SwitchRow({
       aria-label={content.label}
       accessibilityHint={content.description}
       aria-checked={value}
-      disabled={content.isDisabled}
       onPress={() => onChange(!value)}>
       <RowLayout {...content}>
         <View style={[styles.track, value && styles.checkedTrack]}>

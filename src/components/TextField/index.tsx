@@ -18,7 +18,10 @@ import {FieldError} from '../FieldError';
 import {Text} from '../Text';
 import {styles} from './styles';
 
-interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+interface TextFieldProps extends Omit<
+  TextInputProps,
+  'style' | 'onFocus' | 'onBlur'
+> {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -42,8 +45,6 @@ export function TextField({
   error,
   side,
   style,
-  onFocus,
-  onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const {translate} = useTranslator();
@@ -74,14 +75,8 @@ export function TextField({
           aria-label={label}
           value={value}
           onChangeText={handleChangeText}
-          onFocus={event => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={event => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}
           cursorColor={colors.accentText}

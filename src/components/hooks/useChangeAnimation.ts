@@ -1,6 +1,6 @@
 import {useLayoutEffect, useRef, useState} from 'react';
 import {Animated} from 'react-native';
-import {createTiming} from './createTiming';
+import {createProgressAnimation} from './createProgressAnimation';
 import {useReducedMotion} from './useReducedMotion';
 
 /** Returns a progress that runs from 0 to 1 when `value` changes. With reduced motion it stays 1. */
@@ -17,7 +17,7 @@ export function useChangeAnimation(
     previousValue.current = value;
     if (hasChanged && !isReducedMotion) {
       progress.setValue(0);
-      createTiming(progress, 1, durationMs).start();
+      createProgressAnimation(progress, durationMs).start();
     }
   }, [value, isReducedMotion, progress, durationMs]);
 

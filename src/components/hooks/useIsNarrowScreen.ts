@@ -1,9 +1,9 @@
 import {useWindowDimensions} from 'react-native';
 
-const MIN_REGULAR_WIDTH = 360;
+const MIN_REGULAR_WIDTH_DP = 360;
 
 /** True on a small phone, and on a regular one with a large font scale. */
 export function useIsNarrowScreen(): boolean {
   const {width, fontScale} = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WIDTH;
+  return width / fontScale < MIN_REGULAR_WIDTH_DP;
 }

@@ -4,10 +4,10 @@ import {AccessibilityInfo} from 'react-native';
 /** Caches the system setting, which can only be read asynchronously. */
 let isReducedMotionEnabled = false;
 
-function subscribeToReducedMotion(notify: () => void): () => void {
+function subscribeToReducedMotion(listener: () => void): () => void {
   const updateSetting = (isEnabled: boolean): void => {
     isReducedMotionEnabled = isEnabled;
-    notify();
+    listener();
   };
   void AccessibilityInfo.isReduceMotionEnabled().then(updateSetting);
   const subscription = AccessibilityInfo.addEventListener(

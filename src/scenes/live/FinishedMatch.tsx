@@ -19,7 +19,7 @@ import {useOtherMatchActions} from './useOtherMatchActions';
 export function FinishedMatch({match}: {match: MatchRecord}): ReactElement {
   const {translate} = useTranslator();
   const navigation = useAppNavigation();
-  const {startPhoneMatch, followMatch} = useOtherMatchActions();
+  const {newMatchAction, followMatchAction} = useOtherMatchActions();
 
   return (
     <>
@@ -39,8 +39,8 @@ export function FinishedMatch({match}: {match: MatchRecord}): ReactElement {
             navigation.navigate('MatchDetail', {matchId: match.id})
           }
         />
-        <ListRow {...startPhoneMatch} />
-        <ListRow {...followMatch} />
+        <ListRow {...newMatchAction} />
+        <ListRow {...followMatchAction} />
       </ListGroup>
     </>
   );

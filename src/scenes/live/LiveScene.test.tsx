@@ -142,7 +142,7 @@ describe('with a disconnected watch', () => {
     expect(screen.getByText('Start a match on your watch')).toBeVisible();
   });
 
-  it('says so when the result cannot be saved', async () => {
+  it('shows an error when the result cannot be saved', async () => {
     const app = await renderDisconnectedMatch('AAB');
     await failStatements(app.services);
 

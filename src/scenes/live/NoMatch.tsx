@@ -19,7 +19,7 @@ interface NoMatchProps {
 export function NoMatch({latestResult}: NoMatchProps): ReactElement {
   const {translate} = useTranslator();
   const navigation = useAppNavigation();
-  const {startPhoneMatch, followMatch} = useOtherMatchActions();
+  const {newMatchAction, followMatchAction} = useOtherMatchActions();
   const connectionState = useAppSelector(selectConnectionState);
   const hasNoWatch =
     connectionState === 'not_paired' || connectionState === 'api_unavailable';
@@ -36,8 +36,8 @@ export function NoMatch({latestResult}: NoMatchProps): ReactElement {
           )}
         />
       </Card>
-      <Button {...startPhoneMatch} />
-      <Button variant="secondary" {...followMatch} />
+      <Button {...newMatchAction} />
+      <Button variant="secondary" {...followMatchAction} />
       {latestResult && (
         <Section title={translate('live.lastResult')}>
           <MatchCard

@@ -16,7 +16,7 @@ import {useOtherMatchActions} from './useOtherMatchActions';
 /** The phone's running match, shown below the watch's. */
 export function PhoneMatchCard({match}: {match: MatchRecord}): ReactElement {
   const translator = useTranslator();
-  const {resumePhoneMatch} = useOtherMatchActions();
+  const {resumeScoringAction} = useOtherMatchActions();
   const scoreboard = createScoreboard(getRecordLiveState(match));
 
   return (
@@ -32,7 +32,7 @@ export function PhoneMatchCard({match}: {match: MatchRecord}): ReactElement {
         points={scoreboard.points}
         winner={null}
       />
-      <Button variant="secondary" {...resumePhoneMatch} />
+      <Button variant="secondary" {...resumeScoringAction} />
     </Card>
   );
 }

@@ -18,18 +18,21 @@ export function RunningMatchFooter({
   isStale,
 }: RunningViewModel): ReactElement {
   const {translate} = useTranslator();
-  const {openBigScore, toggleSpokenScore, shareMatch} =
+  const {bigScoreAction, spokenScoreAction, shareMatchAction} =
     useRunningMatchActions(match);
-  const {startPhoneMatch, resumePhoneMatch, followMatch} =
+  const {newMatchAction, resumeScoringAction, followMatchAction} =
     useOtherMatchActions();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const isPhoneMatch = match.source === 'phone';
 
   function listMenuActions(): ButtonAction[] {
     if (isPhoneMatch) {
-      return [shareMatch, followMatch];
+      return [shareMatchAction, followMatchAction];
     }
-    return [concurrentMatch ? resumePhoneMatch : startPhoneMatch, followMatch];
+    return [
+      concurrentMatch ? resumeScoringAction : newMatchAction,
+      followMatchAction,
+    ];
   }
 
   return (
@@ -38,13 +41,13 @@ export function RunningMatchFooter({
         <EndWatchMatchButton match={match} />
       ) : (
         <ButtonRow>
-          <Button variant="secondary" {...openBigScore} />
-          <Button variant="secondary" {...toggleSpokenScore} />
+          <Button variant="secondary" {...bigScoreAction} />
+          <Button variant="secondary" {...spokenScoreAction} />
         </ButtonRow>
       )}
       <View style={styles.primaryRow}>
         <Button
-          {...(isPhoneMatch ? resumePhoneMatch : shareMatch)}
+          {...(isPhoneMatch ? resumeScoringAction : shareMatchAction)}
           style={styles.primaryButton}
         />
         <IconButton

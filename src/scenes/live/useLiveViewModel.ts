@@ -33,7 +33,7 @@ export function useLiveViewModel(): LiveViewModel {
   const {data: latestResult = null} = useGetLatestResultQuery(undefined);
 
   function getUpdateAgeMs(match: MatchRecord): number {
-    return Math.max(0, nowMs - Date.parse(match.updatedAt));
+    return nowMs - Date.parse(match.updatedAt);
   }
 
   const matches = [watchMatch, phoneMatch].filter(match => match !== null);

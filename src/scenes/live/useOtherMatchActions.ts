@@ -3,9 +3,9 @@ import {useTranslator} from '../../i18n/TranslatorContext';
 import {useAppNavigation} from '../../navigation/routes';
 
 interface OtherMatchActions {
-  startPhoneMatch: ButtonAction;
-  resumePhoneMatch: ButtonAction;
-  followMatch: ButtonAction;
+  newMatchAction: ButtonAction;
+  resumeScoringAction: ButtonAction;
+  followMatchAction: ButtonAction;
 }
 
 /** The actions that lead from Live to a match other than the watch's. */
@@ -14,17 +14,17 @@ export function useOtherMatchActions(): OtherMatchActions {
   const navigation = useAppNavigation();
 
   return {
-    startPhoneMatch: {
+    newMatchAction: {
       icon: 'gesture-tap',
       label: translate('live.scoreOnPhone'),
       onPress: () => navigation.navigate('NewMatch'),
     },
-    resumePhoneMatch: {
+    resumeScoringAction: {
       icon: 'play',
       label: translate('live.resumeScoring'),
       onPress: () => navigation.navigate('PhoneScoring'),
     },
-    followMatch: {
+    followMatchAction: {
       icon: 'eye-outline',
       label: translate('live.followMatch'),
       onPress: () => navigation.navigate('FollowMatch'),

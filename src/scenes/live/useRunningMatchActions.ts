@@ -11,9 +11,9 @@ import {useTranslator} from '../../i18n/TranslatorContext';
 import {useAppNavigation} from '../../navigation/routes';
 
 interface RunningMatchActions {
-  openBigScore: ButtonAction;
-  toggleSpokenScore: ButtonAction;
-  shareMatch: ButtonAction;
+  bigScoreAction: ButtonAction;
+  spokenScoreAction: ButtonAction;
+  shareMatchAction: ButtonAction;
 }
 
 export function useRunningMatchActions({
@@ -27,17 +27,17 @@ export function useRunningMatchActions({
   const isShared = useAppSelector(state => selectIsMatchShared(state, id));
 
   return {
-    openBigScore: {
+    bigScoreAction: {
       icon: 'fullscreen',
       label: translate('bigScore.title'),
       onPress: () => navigation.navigate('BigScore', {source}),
     },
-    toggleSpokenScore: {
+    spokenScoreAction: {
       icon: isSpoken ? 'volume-off' : 'volume-high',
       label: translate(isSpoken ? 'live.muteScore' : 'live.callScore'),
       onPress: () => dispatch(spokenScoreToggled(!isSpoken)),
     },
-    shareMatch: {
+    shareMatchAction: {
       icon: 'broadcast',
       label: translate(isShared ? 'live.showShareCode' : 'live.share'),
       onPress: () => navigation.navigate('ShareMatch', {source}),

@@ -6,8 +6,10 @@ import {Logo} from '../../components/Logo';
 import {Screen} from '../../components/Screen';
 import type {AppRuntime} from '../../features/runtime/appRuntime';
 import {useTranslator} from '../../i18n/TranslatorContext';
-import {LOGO_SIZE, styles} from './styles';
+import {styles} from './styles';
 import {useStartupViewModel} from './useStartupViewModel';
+
+const LOGO_SIZE_DP = 96;
 
 interface StartupSceneProps {
   runtime: AppRuntime;
@@ -30,7 +32,7 @@ export function StartupScene({
           role="progressbar"
           aria-label={translate('common.loading')}
           style={styles.splash}>
-          <Logo size={LOGO_SIZE} />
+          <Logo size={LOGO_SIZE_DP} />
         </View>
       );
     case 'failed':

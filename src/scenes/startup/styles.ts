@@ -2,8 +2,6 @@ import {StyleSheet} from 'react-native';
 
 import {colors} from '../../theme';
 
-export const LOGO_SIZE = 96;
-
 export const styles = StyleSheet.create({
   splash: {
     flex: 1,
