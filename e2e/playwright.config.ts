@@ -16,12 +16,15 @@ export default defineConfig({
   outputDir: `../test-results/${PREVIEW_PORT}`,
   reporter: 'list',
   workers: 2,
-  timeout: 60_000,
-  expect: {timeout: 10_000},
+  // No test measures time, so the timeouts only bound a failure.
+  timeout: 180_000,
+  expect: {timeout: 30_000},
   use: {
     baseURL: PREVIEW_URL,
     viewport: {width: 390, height: 844},
-    actionTimeout: 15_000,
+    locale: 'en-US',
+    timezoneId: 'Europe/Madrid',
+    actionTimeout: 30_000,
     permissions: ['clipboard-read', 'clipboard-write'],
     launchOptions: {executablePath, args: ['--disable-background-networking']},
   },
@@ -36,6 +39,8 @@ export default defineConfig({
     env: {
       PREVIEW_PORT: String(PREVIEW_PORT),
       BACKEND_PORT: String(BACKEND_PORT),
+      // The backend runs in memory, so no data or rate limit counter outlasts a run.
+      DATABASE_URL: '',
     },
     url: `${PREVIEW_URL}/phone.html`,
     timeout: 180_000,

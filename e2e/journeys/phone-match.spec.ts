@@ -1,8 +1,4 @@
-import {randomUUID} from 'node:crypto';
-
-import {createTranslator} from '../../src/i18n/translator';
-import {submitEmail} from '../support/account';
-import {getSignInCode} from '../support/backend';
+import {signInToShare} from '../support/account';
 import {expect, test} from '../support/fixtures';
 import {pressGuardedControl, tapPanels} from '../support/phoneScoring';
 import {openPreview, reloadPreview} from '../support/preview';
@@ -12,7 +8,6 @@ test('scores, corrects, resumes, shares and finishes a match with no watch', asy
   page,
   context,
 }) => {
-  test.slow();
   const firstLaunch = await openPreview(page, {scenario: 'not-paired'});
   await firstLaunch.phone.setPremium(true);
 
@@ -64,13 +59,9 @@ test('scores, corrects, resumes, shares and finishes a match with no watch', asy
   });
 
   await test.step('share live', async () => {
-    const email = `${randomUUID()}@example.com`;
     await pressGuardedControl(screen.getByRole('button', {name: 'Share live'}));
-    await submitEmail(phone, createTranslator('en').translate, email);
-    await expect(screen.getByText('Check your email')).toBeVisible();
-    await screen.getByLabel('Sign-in code').fill(await getSignInCode(email));
-    const linkText = await screen.getByText(/\/s\/\w{6}$/).innerText();
-    await spectatorPage.goto(`${BACKEND_URL}/s/${linkText.slice(-6)}`);
+    const code = await signInToShare(phone);
+    await spectatorPage.goto(`${BACKEND_URL}/s/${code}`);
     await screen.getByRole('button', {name: 'Back'}).click();
     await tapPanels(phone, 'AA');
 

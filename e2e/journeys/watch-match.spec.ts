@@ -71,6 +71,28 @@ test('returns from 30–15 to 15–0 after two long presses', async ({page}) => 
   await expect(watch.getHalf('B')).toHaveAccessibleName(/points 0,/);
 });
 
+test('scores one point for a double tap', async ({page}) => {
+  const {watch} = await openWatchMatch(page, {});
+  await page.clock.pauseAt(Date.now() + 60_000);
+
+  await watch.getHalf('A').dblclick();
+
+  await expect(watch.getHalf('A')).toHaveAccessibleName(/points 15,/);
+});
+
+test('scores no point for a touch on both halves', async ({page}) => {
+  const {watch} = await openWatchMatch(page, {});
+  await page.clock.pauseAt(Date.now() + 60_000);
+
+  for (const eventType of ['pointerdown', 'pointerup']) {
+    await watch.getHalf('A').dispatchEvent(eventType);
+    await watch.getHalf('B').dispatchEvent(eventType);
+  }
+
+  await expect(watch.getHalf('A')).toHaveAccessibleName(/points 0,/);
+  await expect(watch.getHalf('B')).toHaveAccessibleName(/points 0,/);
+});
+
 test('delivers a match finished without the phone once on reconnection', async ({
   page,
 }) => {

@@ -1,6 +1,7 @@
 import {expect} from '../support/fixtures';
 import {
   definePhoneScreenshot,
+  rotatePhone,
   type ScreenshotContext,
 } from '../support/screenshots';
 
@@ -12,8 +13,7 @@ async function openBigScore({page, translate}: ScreenshotContext) {
 }
 
 async function openLandscapeBigScore(context: ScreenshotContext) {
-  const {width, height} = context.page.viewportSize();
-  await context.page.setViewportSize({width: height, height: width});
+  await rotatePhone(context);
   await openBigScore(context);
 }
 

@@ -1,4 +1,7 @@
+import {STALE_STATE_AGE_MS} from '@wristpoint/domain';
+
 import type {SampleMatch} from '../../dev/scenarios/sampleMatch';
+import {openWithoutEvents} from '../support/backend';
 import {expect, test} from '../support/fixtures';
 import {
   createPublisher,
@@ -17,7 +20,7 @@ const SPECTATOR = {scenario: 'fresh'} as const;
 let publisher: Publisher;
 
 test.beforeAll(async () => {
-  publisher = await createPublisher(BACKEND_URL);
+  publisher = await createPublisher();
 });
 
 async function followMatch(
@@ -76,8 +79,10 @@ definePhoneScreenshot('follow-first-point', SPECTATOR, async context => {
 });
 
 definePhoneScreenshot('follow-waiting', SPECTATOR, async context => {
-  await followMatch(context);
-  await context.page.clock.setSystemTime(Date.now() + 40_000);
+  const {page, phone, language} = context;
+  const share = await publisher.shareMatch(SHARED_MATCHES[language]);
+  await openWithoutEvents(page, () => phone.openLink(share.link));
+  await page.clock.setSystemTime(Date.now() + STALE_STATE_AGE_MS);
   await expectText(context, 'follow.waitingForUpdates');
 });
 

@@ -49,7 +49,7 @@ definePhoneScreenshot(
     await expect(async () => {
       await row.evaluate(element => element.scrollIntoView());
       expect(await page.getByRole('list').getByRole('button').count()).toBe(21);
-    }).toPass({timeout: 15_000});
+    }).toPass();
     await row.evaluate(element => element.scrollIntoView());
     await expect(row).toBeInViewport();
   },

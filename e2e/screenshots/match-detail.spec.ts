@@ -5,19 +5,14 @@ import {
   definePhoneScreenshot,
   type ScreenshotContext,
 } from '../support/screenshots';
+import {pressButton} from '../support/translatedControls';
 
 function getMatchLink(seasonIndex: number) {
   return `wristpoint://match/${getPastMatchId(seasonIndex)}`;
 }
 
-async function pressButton(
-  {page, translate}: ScreenshotContext,
-  key: TranslationKey,
-) {
-  await page.getByRole('button', {name: translate(key), exact: true}).click();
-}
-
-async function expectText(
+/** Does not scroll, so that the screenshot starts at the top of the match. */
+async function expectRenderedText(
   {page, translate}: ScreenshotContext,
   key: TranslationKey,
 ) {
@@ -37,7 +32,7 @@ for (const [name, seasonIndex] of Object.entries(SEASON_INDEXES)) {
   const parameters = {...PADEL_WIN, link: getMatchLink(seasonIndex)};
 
   definePhoneScreenshot(`match-result-${name}`, parameters, context =>
-    expectText(context, 'matchDetail.momentum.title'),
+    expectRenderedText(context, 'matchDetail.momentum.title'),
   );
 
   definePhoneScreenshot(`match-share-${name}`, parameters, async context => {
@@ -62,14 +57,14 @@ definePhoneScreenshot('match-notes', PADEL_WIN, async ({page}) => {
 
 definePhoneScreenshot('match-edit', PADEL_WIN, async context => {
   await pressButton(context, 'matchDetail.edit.title');
-  await expectText(context, 'common.save');
+  await expectRenderedText(context, 'common.save');
 });
 
 definePhoneScreenshot('match-edit-discard', PADEL_WIN, async context => {
   await pressButton(context, 'matchDetail.edit.title');
   await context.page.getByRole('textbox').last().clear();
   await pressButton(context, 'common.back');
-  await expectText(context, 'matchDetail.discard.title');
+  await expectRenderedText(context, 'matchDetail.discard.title');
 });
 
 definePhoneScreenshot('match-edit-failed', PADEL_WIN, async context => {
@@ -77,26 +72,27 @@ definePhoneScreenshot('match-edit-failed', PADEL_WIN, async context => {
   await context.page.getByRole('textbox').last().clear();
   await context.phone.setConditions({databaseMode: 'failing'});
   await pressButton(context, 'common.save');
-  await expectText(context, 'matchDetail.edit.saveFailed');
+  await expectRenderedText(context, 'matchDetail.edit.saveFailed');
 });
 
 definePhoneScreenshot('match-delete', PADEL_WIN, async context => {
   await pressButton(context, 'matchDetail.delete.action');
-  await expectText(context, 'matchDetail.delete.title');
+  await expectRenderedText(context, 'matchDetail.delete.title');
 });
 
 definePhoneScreenshot('match-state-deleted', PADEL_WIN, async context => {
   await pressButton(context, 'matchDetail.delete.action');
   await pressButton(context, 'common.delete');
-  await expectText(context, 'matchDetail.delete.done');
+  await expectRenderedText(context, 'matchDetail.delete.done');
   await context.phone.openLink(PADEL_WIN.link);
-  await expectText(context, 'matchDetail.unavailable.deleted.title');
+  await expectRenderedText(context, 'matchDetail.unavailable.deleted.title');
 });
 
 definePhoneScreenshot(
   'match-state-hidden',
   {scenario: 'season-free', link: getMatchLink(20)},
-  context => expectText(context, 'matchDetail.unavailable.hidden.title'),
+  context =>
+    expectRenderedText(context, 'matchDetail.unavailable.hidden.title'),
 );
 
 definePhoneScreenshot(
@@ -107,12 +103,12 @@ definePhoneScreenshot(
       ({runtime}) => runtime.store.getState().latestMatches.watch?.id,
     );
     await context.phone.openLink(`wristpoint://match/${matchId}`);
-    await expectText(context, 'matchDetail.unavailable.running.title');
+    await expectRenderedText(context, 'matchDetail.unavailable.running.title');
   },
 );
 
 definePhoneScreenshot('match-state-unknown', {link: PADEL_WIN.link}, context =>
-  expectText(context, 'matchDetail.unavailable.unknown.title'),
+  expectRenderedText(context, 'matchDetail.unavailable.unknown.title'),
 );
 
 definePhoneScreenshot('match-state-loading', {}, async ({page, phone}) => {
@@ -126,5 +122,5 @@ definePhoneScreenshot('match-state-error', {}, async context => {
   await context.phone.setConditions({databaseMode: 'failing'});
   await context.phone.openTab('live');
   await context.phone.openLink(PADEL_WIN.link);
-  await expectText(context, 'matchDetail.loadFailed');
+  await expectRenderedText(context, 'matchDetail.loadFailed');
 });

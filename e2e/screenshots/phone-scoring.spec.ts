@@ -5,6 +5,7 @@ import {expect} from '../support/fixtures';
 import {openNewMatch, seedPhoneMatch, tapPanels} from '../support/phoneScoring';
 import {
   definePhoneScreenshot,
+  rotatePhone,
   type ScreenshotContext,
 } from '../support/screenshots';
 import {expectText, pressButton} from '../support/translatedControls';
@@ -39,11 +40,6 @@ async function pressButtons(
   for (const key of labelKeys) {
     await pressButton(context, key);
   }
-}
-
-function rotatePhone({page}: ScreenshotContext) {
-  const {width, height} = page.viewportSize();
-  return page.setViewportSize({width: height, height: width});
 }
 
 definePhoneScreenshot('scoring-start', {}, async context => {

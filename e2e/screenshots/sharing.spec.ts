@@ -13,7 +13,7 @@ const PLAYER = {scenario: 'live'} as const;
 let publisher: Publisher;
 
 test.beforeAll(async () => {
-  publisher = await createPublisher(BACKEND_URL);
+  publisher = await createPublisher();
 });
 
 async function openShareScreen(context: ScreenshotContext) {

@@ -17,7 +17,7 @@ interface WatchState {
   match?: SampleMatch;
   steps?: Step[];
   /** The resource name of a text that identifies the state. */
-  expectedText: string;
+  expectedResource: string;
 }
 
 const RESOURCE_DIRECTORY = path.join(__dirname, '../../wear/app/src/main/res');
@@ -60,56 +60,59 @@ const MENU_STEPS = ['resume', openMenu];
 
 function defineScoreboard(
   match: SampleMatch,
-  expectedText: string,
+  expectedResource: string,
 ): WatchState {
-  return {match, steps: ['resume'], expectedText};
+  return {match, steps: ['resume'], expectedResource};
 }
 
 const STATES: Record<string, WatchState> = {
-  'home-empty': {expectedText: 'new_match'},
-  'home-result': {match: WON, expectedText: 'outcome_letter_win'},
-  'home-resume': {match: RUNNING, expectedText: 'resume'},
+  'home-empty': {expectedResource: 'new_match'},
+  'home-result': {match: WON, expectedResource: 'outcome_letter_win'},
+  'home-resume': {match: RUNNING, expectedResource: 'resume'},
   'home-replace': {
     match: RUNNING,
     steps: ['new_match'],
-    expectedText: 'replace_message',
+    expectedResource: 'replace_message',
   },
   'home-replace-no-points': {
     match: {},
     steps: ['new_match'],
-    expectedText: 'replace_message_no_points',
+    expectedResource: 'replace_message_no_points',
   },
 
-  setup: {steps: ['new_match'], expectedText: 'start'},
+  setup: {steps: ['new_match'], expectedResource: 'start'},
   'setup-middle': {
     steps: ['new_match', 'sport', scrollToMiddle],
-    expectedText: 'doubles',
+    expectedResource: 'doubles',
   },
-  'setup-end': {steps: ['new_match', scrollToEnd], expectedText: 'deuce_mode'},
+  'setup-end': {
+    steps: ['new_match', scrollToEnd],
+    expectedResource: 'deuce_mode',
+  },
   'setup-name': {
     match: WON,
     steps: ['new_match', 'side_b_name'],
-    expectedText: 'side_b_name',
+    expectedResource: 'side_b_name',
   },
   'setup-keyboard': {
     steps: ['new_match', 'side_a_name', 'type_name'],
-    expectedText: 'done',
+    expectedResource: 'done',
   },
   'setup-best-of': {
     steps: ['new_match', 'best_of'],
-    expectedText: 'best_of_one',
+    expectedResource: 'best_of_one',
   },
   'setup-set-type': {
     steps: ['new_match', 'set_type'],
-    expectedText: 'set_type_short',
+    expectedResource: 'set_type_short',
   },
   'setup-final-set': {
     steps: ['new_match', 'final_set'],
-    expectedText: 'final_set_full_detail',
+    expectedResource: 'final_set_full_detail',
   },
   'setup-deuce': {
     steps: ['new_match', 'deuce_mode'],
-    expectedText: 'golden_point',
+    expectedResource: 'golden_point',
   },
 
   score: defineScoreboard(RUNNING, 'serve_left'),
@@ -129,65 +132,65 @@ const STATES: Record<string, WatchState> = {
   'score-touch-lock': {
     match: RUNNING,
     steps: [...MENU_STEPS, 'touch_lock', goBack],
-    expectedText: 'serve_left',
+    expectedResource: 'serve_left',
   },
   'score-ambient': {
     match: RUNNING,
     steps: ['resume', enterAmbientMode],
-    expectedText: 'games',
+    expectedResource: 'games',
   },
 
-  menu: {match: RUNNING, steps: MENU_STEPS, expectedText: 'undo_detail'},
+  menu: {match: RUNNING, steps: MENU_STEPS, expectedResource: 'undo_detail'},
   'menu-no-points': {
     match: {},
     steps: MENU_STEPS,
-    expectedText: 'undo_unavailable',
+    expectedResource: 'undo_unavailable',
   },
   'menu-corrections': {
     match: {points: 'A'},
     steps: [...MENU_STEPS, scrollToMiddle],
-    expectedText: 'change_server',
+    expectedResource: 'change_server',
   },
   'menu-end': {
     match: RUNNING,
     steps: [...MENU_STEPS, scrollToEnd],
-    expectedText: 'discard',
+    expectedResource: 'discard',
   },
   'menu-end-match': {
     match: RUNNING,
     steps: [...MENU_STEPS, 'end_match'],
-    expectedText: 'ending_time_expired',
+    expectedResource: 'ending_time_expired',
   },
   'menu-who-retired': {
     match: RUNNING,
     steps: [...MENU_STEPS, 'end_match', 'ending_retired'],
-    expectedText: 'who_retired',
+    expectedResource: 'who_retired',
   },
   'menu-discard': {
     match: RUNNING,
     steps: [...MENU_STEPS, 'discard'],
-    expectedText: 'discard_message',
+    expectedResource: 'discard_message',
   },
 
   'result-win': {
     match: {sets: '7-6(5) 5-3', points: 'AAA'},
     steps: ['resume', watch => watch.tapPoints('A')],
-    expectedText: 'outcome_win',
+    expectedResource: 'outcome_win',
   },
   'result-loss': {
     match: {sets: '4-6 6-3 4-5', points: 'BBB'},
     steps: ['resume', watch => watch.tapPoints('B')],
-    expectedText: 'outcome_loss',
+    expectedResource: 'outcome_loss',
   },
   'result-draw': {
     match: {sets: '4-4'},
     steps: [...MENU_STEPS, 'end_match', 'ending_time_expired'],
-    expectedText: 'outcome_draw',
+    expectedResource: 'outcome_draw',
   },
   'result-abandoned': {
     match: RUNNING,
     steps: [...MENU_STEPS, 'end_match', 'ending_abandoned'],
-    expectedText: 'outcome_unfinished',
+    expectedResource: 'outcome_unfinished',
   },
 };
 
@@ -209,7 +212,7 @@ function readString(valuesDirectory: string, resourceName: string): string {
 test.describe.configure({mode: 'parallel'});
 
 for (const {language, size, valuesDirectory, adaptMatch} of VARIANTS) {
-  for (const [name, {match, steps = [], expectedText}] of Object.entries(
+  for (const [name, {match, steps = [], expectedResource}] of Object.entries(
     STATES,
   )) {
     test(`${name} (${language})`, async ({page}) => {
@@ -231,7 +234,7 @@ for (const {language, size, valuesDirectory, adaptMatch} of VARIANTS) {
 
       await expect(
         watch.screen
-          .getByText(readString(valuesDirectory, expectedText))
+          .getByText(readString(valuesDirectory, expectedResource))
           .first(),
       ).toBeInViewport();
       await saveScreenshot(

@@ -1,9 +1,10 @@
 import type {Page} from '@playwright/test';
-import type {Language} from '@wristpoint/domain';
+import {type Language, STALE_STATE_AGE_MS} from '@wristpoint/domain';
 
 import {renderSpectatorPage} from '../../backend/src/spectator-page';
 import {MESSAGES} from '../../backend/src/spectator-page/i18n';
 import type {SampleMatch} from '../../dev/scenarios/sampleMatch';
+import {openWithoutEvents} from '../support/backend';
 import {expect, test} from '../support/fixtures';
 import {
   createPublisher,
@@ -26,7 +27,7 @@ const VARIANTS: {
 let publisher: Publisher;
 
 test.beforeAll(async () => {
-  publisher = await createPublisher(BACKEND_URL);
+  publisher = await createPublisher();
 });
 
 for (const {name, language, viewport} of VARIANTS) {
@@ -64,8 +65,9 @@ for (const {name, language, viewport} of VARIANTS) {
 
     test('waiting', async ({page}) => {
       await page.clock.install();
-      await openMatch(page);
-      await page.clock.runFor(40_000);
+      const share = await publisher.shareMatch(SHARED_MATCHES[language]);
+      await openWithoutEvents(page, () => page.goto(share.link));
+      await page.clock.runFor(STALE_STATE_AGE_MS);
       await saveState(page, messages.waitingForUpdates);
     });
 

@@ -1,5 +1,9 @@
+import {randomUUID} from 'node:crypto';
+
 import {signedIn} from '../../src/features/account/accountSlice';
-import type {Translate} from '../../src/i18n/translator';
+import {createTranslator, type Translate} from '../../src/i18n/translator';
+import {getSignInCode} from './backend';
+import {expect} from './fixtures';
 import type {Phone} from './phone';
 
 export async function submitEmail(
@@ -13,6 +17,17 @@ export async function submitEmail(
   await screen
     .getByRole('button', {name: translate('account.emailStep.submit')})
     .click();
+}
+
+/** Completes the English sign-in form that sharing opens, and resolves with the spectator code. */
+export async function signInToShare(phone: Phone) {
+  const {screen} = phone;
+  const email = `${randomUUID()}@example.com`;
+  await submitEmail(phone, createTranslator('en').translate, email);
+  await expect(screen.getByText('Check your email')).toBeVisible();
+  await screen.getByLabel('Sign-in code').fill(await getSignInCode(email));
+  const link = await screen.getByText(/\/s\/\w{6}$/).innerText();
+  return link.slice(-6);
 }
 
 /** Signs the phone in without a code request, of which the backend allows 30 for each IP address. */

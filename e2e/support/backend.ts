@@ -1,3 +1,5 @@
+import type {Page} from '@playwright/test';
+
 import {createDevBackendClient} from '../../dev/common/devBackendClient';
 import {BACKEND_URL} from './servers';
 
@@ -13,4 +15,13 @@ export async function getSignInCode(email: string): Promise<string> {
     throw new Error(`the mailbox has no sign-in code for email ${email}`);
   }
   return code;
+}
+
+/** Opens a shared match with its event stream left pending, so that no event resets the age of its state. */
+export async function openWithoutEvents(
+  page: Page,
+  openMatch: () => Promise<unknown>,
+) {
+  await page.route('**/events', () => {});
+  await Promise.all([page.waitForRequest('**/events'), openMatch()]);
 }

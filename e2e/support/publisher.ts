@@ -4,13 +4,14 @@ import {createSnapshot} from '@wristpoint/domain';
 import axios from 'axios';
 
 import {DEV_PURCHASE_TOKEN} from '../../dev/backend/devPurchaseToken';
-import {createDevBackendClient} from '../../dev/common/devBackendClient';
 import {lengthenMatch} from '../../dev/scenarios/longContent';
 import {
   playSampleMatch,
   type SampleMatch,
 } from '../../dev/scenarios/sampleMatch';
 import {SCENARIOS} from '../../dev/scenarios/scenarios';
+import {getSignInCode} from './backend';
+import {BACKEND_URL} from './servers';
 
 /** A match point as spectators get it. The Spanish one has the longest names and five sets. */
 export const SHARED_MATCHES = {
@@ -24,12 +25,11 @@ export const SHARED_MATCHES = {
 export type Publisher = Awaited<ReturnType<typeof createPublisher>>;
 
 /** Signs in a new premium account that shares matches through the HTTP API, without a phone. */
-export async function createPublisher(backendUrl: string) {
-  const client = axios.create({baseURL: backendUrl, proxy: false});
+export async function createPublisher() {
+  const client = axios.create({baseURL: BACKEND_URL, proxy: false});
   const email = `${randomUUID()}@example.com`;
   await client.post('/auth/code', {email});
-  const mails = await createDevBackendClient(backendUrl).listSignInMails();
-  const code = mails.find(mail => mail.to === email)?.code;
+  const code = await getSignInCode(email);
   const {token} = (
     await client.post<{token: string}>('/auth/verify', {email, code})
   ).data;

@@ -47,6 +47,11 @@ export async function saveScreenshot(
   });
 }
 
+export function rotatePhone({page}: ScreenshotContext) {
+  const {width, height} = page.viewportSize();
+  return page.setViewportSize({width: height, height: width});
+}
+
 /**
  * Declares two tests, which write `screenshots/phone/<name>.<language>.png`: 390×844 in English,
  * and 320×640 in Spanish with the longest names and five sets.

@@ -1,7 +1,7 @@
 import {expect, type Locator, type Page} from '@playwright/test';
 import {type Side, sideSchema} from '@wristpoint/domain';
 
-const SWIPE_POINTS = {left: {x: 50, y: 100}, right: {x: 180, y: 100}};
+const SWIPE_OFFSETS_PX = {left: -100, right: 100};
 
 /** Operates the watch stand-in of the preview page. */
 export class Watch {
@@ -51,11 +51,14 @@ export class Watch {
   }
 
   async swipeScreen(direction: 'left' | 'right') {
-    await this.screen.hover({
-      position: SWIPE_POINTS[direction === 'left' ? 'right' : 'left'],
-    });
-    await this.page.mouse.down();
-    await this.screen.hover({position: SWIPE_POINTS[direction], force: true});
-    await this.page.mouse.up();
+    const {mouse} = this.page;
+    await this.screen.hover();
+    const {x, y, width, height} = await this.screen.boundingBox();
+    // Sent together, because a delay between the two events would be a long press.
+    await Promise.all([
+      mouse.down(),
+      mouse.move(x + width / 2 + SWIPE_OFFSETS_PX[direction], y + height / 2),
+    ]);
+    await mouse.up();
   }
 }
