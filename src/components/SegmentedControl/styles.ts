@@ -14,6 +14,7 @@ export const styles = StyleSheet.create({
     flexShrink: 1,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: TRACK_RADIUS,
   },

@@ -10,8 +10,8 @@ export const format: typeof english = {
   bestOf: {
     title: 'Sets',
     '1': {name: '1 set', description: 'Un set decide el partido.'},
-    '3': {name: 'Al mejor de 3', description: 'Gana quien se lleve 2 sets.'},
-    '5': {name: 'Al mejor de 5', description: 'Gana quien se lleve 3 sets.'},
+    '3': {name: 'Mejor de 3', description: 'Gana quien se lleve 2 sets.'},
+    '5': {name: 'Mejor de 5', description: 'Gana quien se lleve 3 sets.'},
   },
   deuceMode: {
     title: 'En iguales',
