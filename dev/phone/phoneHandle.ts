@@ -1,11 +1,4 @@
-import {
-  discardMatch,
-  type EarlyEnding,
-  endMatchEarly,
-  scorePoint,
-  sideSchema,
-  undoLastAction,
-} from '@wristpoint/domain';
+import {discardMatch, scorePoint, sideSchema} from '@wristpoint/domain';
 
 import {
   entitlementGranted,
@@ -30,8 +23,6 @@ export interface PhoneHandle extends BrowserDevice {
   startWatchMatch(sample: SampleMatch, lastPointAtMs?: number): void;
   /** `pointWinners` lists the side of each point: "AAB". */
   scoreWatchPoints(pointWinners: string): void;
-  undoWatchPoint(): void;
-  endWatchMatch(ending: EarlyEnding): void;
   discardWatchMatch(): void;
 }
 
@@ -74,9 +65,6 @@ export function createPhoneHandle(
         watch.updateMatch((match, nowMs) => scorePoint(match, side, nowMs));
       }
     },
-    undoWatchPoint: () => watch.updateMatch(undoLastAction),
-    endWatchMatch: ending =>
-      watch.updateMatch((match, nowMs) => endMatchEarly(match, ending, nowMs)),
     discardWatchMatch: () => watch.updateMatch(discardMatch),
   };
 }

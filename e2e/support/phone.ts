@@ -42,13 +42,10 @@ export class Phone {
   /** Locates the app's controls, also when the phone is a frame of the preview page. */
   readonly screen: Frame;
   readonly shareSheet: Locator;
-  /** The captions of speech, haptics and the clipboard. */
-  readonly toasts: Locator;
 
   constructor(frame: Frame) {
     this.screen = frame;
     this.shareSheet = frame.getByRole('dialog', {name: 'Share sheet'});
-    this.toasts = frame.getByTestId('system-toasts');
   }
 
   /** Runs `callback` in the browser, where it can use only its own parameter. */

@@ -36,7 +36,6 @@ export type WidgetRenderer = (size: WidgetSize) => JSX.Element;
 export interface BrowserDevice {
   services: FakeServices;
   conditions: ConditionStore;
-  storage: DeviceStorage;
   systemUi: SystemUiState;
   watch: WatchDevice;
   /** The app's last widget update, or null before the first. */
@@ -79,7 +78,7 @@ export function createBrowserDevice(
       },
     },
   };
-  return {services, conditions, storage, systemUi, watch, widgetRenderer};
+  return {services, conditions, systemUi, watch, widgetRenderer};
 }
 
 function adaptDeviceStorage(storage: DeviceStorage): KeyValueStorage {

@@ -27,7 +27,7 @@ export function SystemUi({state, conditions}: SystemUiProps): ReactElement {
         <Icon name="battery-80" />
       </div>
       <div className="gesture-bar" />
-      <div className="toasts" data-testid="system-toasts">
+      <div className="toasts">
         {toasts.map(({icon, text}) => (
           <p key={icon}>
             <Icon name={icon} />
