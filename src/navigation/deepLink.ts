@@ -5,7 +5,7 @@ export const HISTORY_LINK = 'wristpoint://history';
 const MATCH_LINK_PATTERN = /^wristpoint:\/\/match\/([^/?#]+)/i;
 const SPECTATOR_LINK_PATTERN = /^(?:wristpoint:\/|https?:\/\/[^/]+)\/s\/\w/i;
 
-export type DeepLink =
+type DeepLink =
   | {kind: 'history'}
   | {kind: 'match'; matchId: string}
   | {kind: 'spectator'; code: string};

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {BottomSheet, type SheetVisibility} from '../BottomSheet';
 import {ListRow, type RowContent} from '../ListRow';
 
-export interface SheetAction extends RowContent {
+interface SheetAction extends RowContent {
   onPress: () => void;
 }
 

@@ -6,7 +6,7 @@ import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 import {styles} from './styles';
 
-export interface TabBarItem {
+interface TabBarItem {
   icon: IconName;
   label: string;
   isSelected: boolean;
