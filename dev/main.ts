@@ -18,6 +18,7 @@ async function startServers(): Promise<void> {
   const backend = await startDevBackend({
     port: backendPort,
     databaseUrl: process.env.DATABASE_URL,
+    onMail: ({to, subject}) => console.log(`Mail to ${to}: ${subject}`),
   }).catch((error: Error) => {
     throw new Error(
       `Cannot start the backend on BACKEND_PORT=${backendPort}: ${error.message}`,

@@ -6,12 +6,13 @@ export interface Mailbox extends Mailer {
   mails: readonly Mail[];
 }
 
-export function createMailbox(): Mailbox {
+export function createMailbox(onMail?: (mail: Mail) => void): Mailbox {
   const mails: Mail[] = [];
   return {
     mails,
     async sendMail(mail) {
       mails.unshift(mail);
+      onMail?.(mail);
     },
   };
 }

@@ -5,6 +5,7 @@ import express from 'express';
 import {createApp} from '../../backend/src/createApp';
 import {startHttpServer} from '../../backend/src/http/startHttpServer';
 import {createLogger} from '../../backend/src/logging';
+import type {Mail} from '../../backend/src/mail/Mailer';
 import {createDevRouter} from './createDevRouter';
 import {createFakePurchaseVerifier} from './createFakePurchaseVerifier';
 import {createLazyAssetBuilder} from './createLazyAssetBuilder';
@@ -16,6 +17,7 @@ interface DevBackendOptions {
   port: number;
   /** Without it, data is kept in memory. */
   databaseUrl?: string;
+  onMail?: (mail: Mail) => void;
 }
 
 export interface DevBackend {
@@ -27,9 +29,10 @@ export interface DevBackend {
 export async function startDevBackend({
   port,
   databaseUrl,
+  onMail,
 }: DevBackendOptions): Promise<DevBackend> {
   const logger = createLogger('error');
-  const mailbox = createMailbox();
+  const mailbox = createMailbox(onMail);
   const dataStore = await openDataStore(databaseUrl, logger);
   const assetsDirectory = await mkdtemp(
     path.join(tmpdir(), 'wristpoint-assets-'),

@@ -2,7 +2,7 @@ import {expect} from '../support/fixtures';
 import {definePhoneScreenshot} from '../support/screenshots';
 
 const LIVE_STATES = [
-  ['live-first-launch', 'not-paired', 'live.noMatch.noWatchMessage'],
+  ['live-first-launch', 'not-paired', 'live.noWatch.title'],
   ['live-no-match', 'season', 'live.lastResult'],
   ['live-running', 'live', 'live.share'],
   ['live-tiebreak', 'tiebreak', 'live.share'],

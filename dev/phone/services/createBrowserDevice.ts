@@ -63,7 +63,10 @@ export function createBrowserDevice(
     billing: createBrowserBilling(conditions),
     crashReporter: {reportError: error => console.error(error)},
     deepLinks: createFakeDeepLinks(link),
-    deviceLocale: {getLanguage: () => language ?? 'en'},
+    deviceLocale: {
+      getLanguage: () =>
+        language ?? (navigator.language.startsWith('es') ? 'es' : 'en'),
+    },
     foregroundService: {startService: async () => true, async stopService() {}},
     keyValueStorage,
     screenWakeLock: {setKeepScreenOn() {}},

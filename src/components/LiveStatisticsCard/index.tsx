@@ -9,6 +9,7 @@ import {useTranslator} from '../../i18n/TranslatorContext';
 import {formatWinCount} from '../../i18n/winCount';
 import {Card} from '../Card';
 import {ComparisonBar} from '../ComparisonBar';
+import {Divider} from '../Divider';
 import {SectionHeader} from '../SectionHeader';
 import {styles} from './styles';
 
@@ -28,25 +29,11 @@ export const LiveStatisticsCard = memo(function LiveStatisticsCard({
 }: LiveStatisticsCardProps): ReactElement {
   const {translate} = useTranslator();
   const {A: statisticsA, B: statisticsB} = calculateMatchStatistics(pointLog);
-  const pointWinners = isFinished
-    ? []
-    : listCurrentGamePointWinners(pointLog).slice(-MAX_POINT_MARKER_COUNT);
 
   return (
     <Card>
-      <SectionHeader
-        title={translate(isFinished ? 'score.matchStats' : 'score.thisGame')}
-        trailing={
-          <View aria-hidden style={styles.markers}>
-            {pointWinners.map((side, index) => (
-              <View
-                key={index}
-                style={[styles.marker, styles[`side${side}`]]}
-              />
-            ))}
-          </View>
-        }
-      />
+      {!isFinished && <CurrentGame pointLog={pointLog} />}
+      <SectionHeader title={translate('score.matchStats')} />
       <ComparisonBar
         label={translate('score.pointsWon')}
         values={{A: statisticsA.pointsWon, B: statisticsB.pointsWon}}
@@ -65,3 +52,29 @@ export const LiveStatisticsCard = memo(function LiveStatisticsCard({
     </Card>
   );
 });
+
+function CurrentGame({pointLog}: {pointLog: PointLog}): ReactElement {
+  const {translate} = useTranslator();
+  const pointWinners = listCurrentGamePointWinners(pointLog).slice(
+    -MAX_POINT_MARKER_COUNT,
+  );
+
+  return (
+    <>
+      <SectionHeader
+        title={translate('score.thisGame')}
+        trailing={
+          <View aria-hidden style={styles.markers}>
+            {pointWinners.map((side, index) => (
+              <View
+                key={index}
+                style={[styles.marker, styles[`side${side}`]]}
+              />
+            ))}
+          </View>
+        }
+      />
+      <Divider />
+    </>
+  );
+}

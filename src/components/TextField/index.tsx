@@ -27,7 +27,7 @@ interface TextFieldProps extends Omit<
   onChangeText: (text: string) => void;
   /** In code points. TextInput's own limit counts UTF-16 units and is not used. */
   maxLength?: number;
-  /** Shows the length beside the label. Requires `maxLength`. */
+  /** Always shows the length beside the label. By default it shows only at `maxLength`. */
   hasCounter?: boolean;
   error?: string | null;
   /** Underlines the field in the color of a side. */
@@ -94,7 +94,7 @@ export function TextField({
             style={styles.label}>
             {label}
           </Text>
-          {hasCounter && (
+          {(hasCounter || length >= maxLength) && (
             <Text
               aria-label={translate('common.characterCount', {
                 length,

@@ -21,8 +21,11 @@ export const live = {
     title: 'Start a match on your watch',
     message:
       'The score shows up here, point by point. Your phone can stay in the bag.',
-    noWatchMessage:
-      'No watch? This phone keeps score just as well, one tap a point.',
+  },
+  noWatch: {
+    title: 'Ready for a match?',
+    message:
+      'Keep score on this phone, one tap a point. Add a watch to score from your wrist.',
   },
   scoreOnPhone: 'Score on this phone',
   followMatch: 'Follow a match',

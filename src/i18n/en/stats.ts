@@ -22,11 +22,12 @@ export const stats = {
   },
   empty: {
     title: 'No stats yet',
-    message: 'Play a match to see your win rate and your form.',
+    message:
+      'Play a match to see your win rate and your form. Matches you score for others don’t count.',
   },
   emptyPeriod: {
     title: 'No matches in this period',
-    message: 'Choose a longer period to see your earlier results.',
+    message: 'Stats count only the matches you played in. Try a longer period.',
     action: 'Show all time',
   },
   emptyOpponent: {

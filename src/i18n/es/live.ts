@@ -23,8 +23,11 @@ export const live: typeof english = {
     title: 'Empieza un partido en tu reloj',
     message:
       'El marcador aparece aquí, punto a punto. El móvil puede quedarse en la bolsa.',
-    noWatchMessage:
-      '¿No tienes reloj? Lleva el marcador en este móvil, con un toque por punto.',
+  },
+  noWatch: {
+    title: '¿Empezamos un partido?',
+    message:
+      'Anota en este móvil, con un toque por punto. Añade un reloj para hacerlo desde la muñeca.',
   },
   scoreOnPhone: 'Anotar en este móvil',
   followMatch: 'Seguir un partido',

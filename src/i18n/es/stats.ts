@@ -24,11 +24,13 @@ export const stats: typeof english = {
   },
   empty: {
     title: 'Aún no hay estadísticas',
-    message: 'Juega un partido para ver tu porcentaje de victorias y tu racha.',
+    message:
+      'Juega un partido para ver tu porcentaje de victorias y tu racha. No cuentan los que anotas para otros.',
   },
   emptyPeriod: {
     title: 'Sin partidos en este periodo',
-    message: 'Elige un periodo más largo para ver tus resultados anteriores.',
+    message:
+      'Solo cuentan los partidos que has jugado tú. Prueba con un periodo más largo.',
     action: 'Ver todo',
   },
   emptyOpponent: {

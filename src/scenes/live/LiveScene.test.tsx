@@ -30,6 +30,14 @@ describe('with no match', () => {
     expect(screen.getByText('Start a match on your watch')).toBeVisible();
   });
 
+  it('leads with the phone when no watch is paired', async () => {
+    const app = await renderApp();
+
+    await setConnectionState(app, 'not_paired');
+
+    expect(screen.getByText('Ready for a match?')).toBeVisible();
+  });
+
   it('shows only the last result', async () => {
     await renderApp({records: createTestResults(2)});
 

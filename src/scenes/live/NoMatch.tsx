@@ -23,6 +23,7 @@ export function NoMatch({latestResult}: NoMatchProps): ReactElement {
   const connectionState = useAppSelector(selectConnectionState);
   const hasNoWatch =
     connectionState === 'not_paired' || connectionState === 'api_unavailable';
+  const textKey = hasNoWatch ? 'live.noWatch' : 'live.noMatch';
 
   return (
     <>
@@ -30,10 +31,8 @@ export function NoMatch({latestResult}: NoMatchProps): ReactElement {
         <EmptyState
           isCompact
           illustration="court"
-          title={translate('live.noMatch.title')}
-          message={translate(
-            hasNoWatch ? 'live.noMatch.noWatchMessage' : 'live.noMatch.message',
-          )}
+          title={translate(`${textKey}.title`)}
+          message={translate(`${textKey}.message`)}
         />
       </Card>
       <Button {...newMatchAction} />

@@ -61,6 +61,17 @@ export function NewMatchScene(): ReactElement {
         names={viewModel.recentOpponents}
         onSelect={sideBName => changeDraft({sideBName})}
       />
+      <ListGroup>
+        <SwitchRow
+          icon="eye-outline"
+          label={translate('newMatch.notPlaying')}
+          description={translate('newMatch.notPlayingDescription')}
+          value={draft.userSide === null}
+          onChange={isNotPlaying =>
+            changeDraft({userSide: isNotPlaying ? null : 'A'})
+          }
+        />
+      </ListGroup>
       <MatchFormatFields
         format={draft.format}
         onChange={format => changeDraft({format})}>
@@ -75,15 +86,6 @@ export function NewMatchScene(): ReactElement {
         />
       </MatchFormatFields>
       <ListGroup>
-        <SwitchRow
-          icon="eye-outline"
-          label={translate('newMatch.notPlaying')}
-          description={translate('newMatch.notPlayingDescription')}
-          value={draft.userSide === null}
-          onChange={isNotPlaying =>
-            changeDraft({userSide: isNotPlaying ? null : 'A'})
-          }
-        />
         <SwitchRow
           icon="account-multiple-outline"
           label={translate('newMatch.doubles')}

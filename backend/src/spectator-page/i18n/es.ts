@@ -20,7 +20,7 @@ export const es: typeof en = {
   },
   notFound: {
     title: 'Código no encontrado',
-    description: 'Revisa el código. Caduca a las 12 horas.',
+    description: 'Revisa el código. Solo dura 12 horas.',
   },
   rateLimited: {
     title: 'Demasiados intentos',
@@ -32,7 +32,7 @@ export const es: typeof en = {
   },
   reconnecting: {
     title: 'Reconectando…',
-    description: 'El marcador se pondrá al día solo.',
+    description: 'El marcador se actualizará automáticamente.',
   },
   stopped: {
     title: 'Ya no se comparte',
@@ -40,7 +40,7 @@ export const es: typeof en = {
   },
 
   live: 'Directo',
-  lastScore: 'Último dato',
+  lastScore: 'Último tanteo',
   matchEnded: 'Partido terminado',
   waitingForFirstPoint: 'Esperando el primer punto',
   waitingForUpdates: 'Esperando novedades',
@@ -67,7 +67,7 @@ export const es: typeof en = {
 
   winner: 'Ganador',
   draw: 'Empate',
-  unfinished: 'Sin acabar',
+  unfinished: 'Sin terminar',
   outOfTime: 'Sin tiempo',
   formatWin: name => `Victoria de ${name}`,
   formatWinByRetirement: name => `Victoria de ${name} por retirada`,
@@ -79,7 +79,7 @@ export const es: typeof en = {
     pointsWon: 'Puntos ganados',
     breakPointsWon: 'Bolas de break ganadas',
     servePointsWon: 'Puntos al saque',
-    longestRun: 'Más puntos seguidos',
+    longestRun: 'Mejor racha de puntos',
     formatPointWinner: name => `Punto para ${name}`,
   },
 };

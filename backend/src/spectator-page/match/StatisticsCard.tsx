@@ -22,11 +22,10 @@ export function StatisticsCard({match, pointLog}: StatisticsCardProps): VNode {
 
   return (
     <section class="card statistics" aria-label={labels.title}>
-      {match.phase === 'ended' ? (
-        <h2 class="statistics__title">{labels.title}</h2>
-      ) : (
+      {match.phase !== 'ended' && (
         <CurrentGame match={match} pointLog={pointLog} />
       )}
+      <h2 class="statistics__title">{labels.title}</h2>
       <StatisticRow
         label={labels.pointsWon}
         valueA={A.pointsWon}

@@ -22,6 +22,8 @@
   flex-wrap: wrap;
   justify-content: space-between;
   gap: 6px 12px;
+  padding-bottom: 12px;
+  border-bottom: 1px solid var(--color-border);
 }
 
 .current-game__points {
