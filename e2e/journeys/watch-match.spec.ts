@@ -73,6 +73,7 @@ test('returns from 30–15 to 15–0 after two long presses', async ({page}) => 
 
 test('scores one point for a double tap', async ({page}) => {
   const {watch} = await openWatchMatch(page, {});
+  await expect(watch.getHalf('A')).toBeEnabled();
   await page.clock.pauseAt(Date.now() + 60_000);
 
   await watch.getHalf('A').dblclick();
@@ -80,8 +81,19 @@ test('scores one point for a double tap', async ({page}) => {
   await expect(watch.getHalf('A')).toHaveAccessibleName(/points 15,/);
 });
 
+test('scores no point for a double tap on Start', async ({page}) => {
+  const {watch} = await openPreview(page);
+  await watch.tapRows('New match');
+  await page.clock.pauseAt(Date.now() + 60_000);
+
+  await watch.screen.getByText('Start', {exact: true}).dblclick();
+
+  await expect(watch.getHalf('A')).toHaveAccessibleName(/points 0,/);
+});
+
 test('scores no point for a touch on both halves', async ({page}) => {
   const {watch} = await openWatchMatch(page, {});
+  await expect(watch.getHalf('A')).toBeEnabled();
   await page.clock.pauseAt(Date.now() + 60_000);
 
   for (const eventType of ['pointerdown', 'pointerup']) {

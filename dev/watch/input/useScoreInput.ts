@@ -1,5 +1,5 @@
 import type {Side} from '@wristpoint/domain';
-import {type ComponentProps, useRef, useState} from 'react';
+import {type ComponentProps, useEffect, useRef, useState} from 'react';
 
 import {createRotaryFilter} from './rotaryFilter';
 
@@ -29,6 +29,17 @@ export function useScoreInput({
   const [filterRotation] = useState(createRotaryFilter);
   const longPressTimer = useRef<number>(undefined);
 
+  // The second tap of a double tap on Start, Resume or Undo lands on the scoreboard.
+  const [isArmed, setIsArmed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsArmed(isEnabled), DEBOUNCE_MS);
+    return () => {
+      clearTimeout(timer);
+      setIsArmed(false);
+    };
+  }, [isEnabled]);
+  const isReady = isEnabled && isArmed && !isDebouncing;
+
   function runAction(action: () => void): void {
     setIsDebouncing(true);
     setTimeout(() => setIsDebouncing(false), DEBOUNCE_MS);
@@ -36,7 +47,7 @@ export function useScoreInput({
   }
 
   function requestPoint(side: Side): void {
-    if (isEnabled && !isDebouncing) {
+    if (isReady) {
       runAction(() => onPoint(side));
     }
   }
@@ -66,7 +77,7 @@ export function useScoreInput({
 
   return {
     getPressProps: side => ({
-      'aria-disabled': isDebouncing,
+      'aria-disabled': !isReady,
       onPointerDown: startPress,
       onPointerUp: () => releasePress(side),
       onPointerLeave: cancelPress,
