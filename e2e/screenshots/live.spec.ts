@@ -1,5 +1,6 @@
 import {expect} from '../support/fixtures';
 import {definePhoneScreenshot} from '../support/screenshots';
+import {expectText, pressButton} from '../support/translatedControls';
 
 const LIVE_STATES = [
   ['live-first-launch', 'not-paired', 'live.noWatch.title'],
@@ -39,6 +40,22 @@ definePhoneScreenshot(
     await expect(page.getByText(translate('live.update.title'))).toBeVisible();
   },
 );
+
+definePhoneScreenshot('live-menu', {scenario: 'live'}, async context => {
+  await pressButton(context, 'live.more');
+  await expectText(context, 'live.followMatch');
+});
+
+definePhoneScreenshot('crash', {scenario: 'live'}, async context => {
+  context.allowConsoleError(/wake lock failed/);
+  await context.phone.evaluate(({services}) => {
+    services.screenWakeLock.setKeepScreenOn = () => {
+      throw new Error('wake lock failed');
+    };
+  });
+  await pressButton(context, 'bigScore.title');
+  await expectText(context, 'startup.crashMessage');
+});
 
 const CONNECTION_STATES = [
   'api_unavailable',

@@ -64,6 +64,37 @@ definePhoneScreenshot('share-match-ended', PLAYER, async context => {
   await expectText(context, 'sharing.matchEnded');
 });
 
+definePhoneScreenshot('live-sharing', PLAYER, async context => {
+  await startSharing(context);
+  await pressButton(context, 'common.back');
+  await expectText(context, 'live.showShareCode');
+});
+
+definePhoneScreenshot('live-sharing-retrying', PLAYER, async context => {
+  await startSharing(context);
+  await pressButton(context, 'common.back');
+  await context.phone.setConditions({isOnline: false});
+  await context.phone.scoreWatchPoints('B');
+  await expectText(context, 'sharing.retrying.title');
+});
+
+async function openSharedResult(context: ScreenshotContext) {
+  await startSharing(context);
+  await pressButton(context, 'common.back');
+  await context.phone.scoreWatchPoints('A');
+  await pressButton(context, 'live.matchDetails');
+  await expectText(context, 'sharing.result.title');
+}
+
+definePhoneScreenshot('match-still-shared', PLAYER, openSharedResult);
+
+definePhoneScreenshot('match-stopping-share', PLAYER, async context => {
+  await openSharedResult(context);
+  await context.phone.setConditions({isOnline: false});
+  await pressButton(context, 'sharing.stop.confirm');
+  await expectText(context, 'sharing.result.stoppingTitle');
+});
+
 definePhoneScreenshot('share-no-match', PLAYER, async context => {
   await startSharing(context);
   await context.phone.evaluate(handle => handle.discardWatchMatch());

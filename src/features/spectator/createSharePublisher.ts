@@ -64,6 +64,10 @@ export function createSharePublisher(
         await sendRequest(deleteShare(code));
         break;
       case 'finish':
+        store.dispatch(shareUpdated({code, changes: {isFinished: true}}));
+        requestSync();
+        break;
+      case 'expire':
         store.dispatch(shareRemoved({code}));
         break;
       case 'wait':

@@ -18,15 +18,16 @@ export type ShareStep =
   | {kind: 'rename'; match: MatchRecord; names: SideNames}
   /** Deletes the session, so that its code is 404. */
   | {kind: 'delete'}
-  /** Removes the share from the phone only. A final score stays readable until expiry. */
+  /** Ends publishing. The phone keeps the share, so that the user can still stop it. */
   | {kind: 'finish'}
+  | {kind: 'expire'}
   | {kind: 'wait'; untilMs: number};
 
 /** Compares `share` with the stored match, and returns the publisher's next step. */
 export function planShareStep(share: Share): AppThunk<Promise<ShareStep>> {
   return async (_dispatch, getState, {database}) => {
     if (Date.now() >= share.expiresAtMs) {
-      return {kind: 'finish'};
+      return {kind: 'expire'};
     }
     if (!selectIsSignedIn(getState())) {
       return {kind: 'wait', untilMs: share.expiresAtMs};
@@ -52,7 +53,7 @@ export function planShareStep(share: Share): AppThunk<Promise<ShareStep>> {
     if (!shallowEqual(names, share.names)) {
       return {kind: 'rename', match, names};
     }
-    if (!isFinishedStatus(match.status)) {
+    if (share.isFinished || !isFinishedStatus(match.status)) {
       return {kind: 'wait', untilMs: share.expiresAtMs};
     }
 

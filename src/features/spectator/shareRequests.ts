@@ -22,6 +22,7 @@ export function createShare(match: MatchRecord, names: SideNames): ApiThunk {
           expiresAtMs: Date.parse(expiresAt),
           names,
           publishedRevision: null,
+          isFinished: false,
           isStopRequested: false,
           isRetrying: false,
         }),
@@ -41,7 +42,9 @@ export function publishMatch(code: string, match: MatchRecord): ApiThunk {
     if (result.kind === 'ok') {
       const {seq, status} = match;
       const publishedRevision = {seq, status, publishedAtMs: Date.now()};
-      dispatch(shareUpdated({code, changes: {publishedRevision}}));
+      dispatch(
+        shareUpdated({code, changes: {publishedRevision, isFinished: false}}),
+      );
     } else if (result.kind === 'not_found') {
       dispatch(shareRemoved({code}));
     }

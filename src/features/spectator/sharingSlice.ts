@@ -23,6 +23,8 @@ const shareSchema = z.object({
       publishedAtMs: z.number(),
     })
     .nullable(),
+  /** The final score is delivered and can no longer be undone. It stays readable until expiry. */
+  isFinished: z.boolean(),
   /** The user stopped sharing, and the backend has not confirmed it yet. */
   isStopRequested: z.boolean(),
   /** The last request failed and will be retried. */
@@ -72,22 +74,27 @@ export const sharingSlice = createSlice({
   extraReducers: builder => builder.addCase(signedOut, () => initialState),
   selectors: {
     selectShares: state => state.shares,
+    selectMatchShare: (state, matchId: string) =>
+      state.shares.find(share => share.matchId === matchId),
   },
 });
 
 export const {shareStarted, shareUpdated, shareStopRequested, shareRemoved} =
   sharingSlice.actions;
-export const {selectShares} = sharingSlice.selectors;
+export const {selectShares, selectMatchShare} = sharingSlice.selectors;
 
 interface SharingRootState {
   account: AccountState;
   sharing: SharingState;
 }
 
-/** A share is active while the user is signed in and has not stopped it. */
+function needsPublishing(share: Share): boolean {
+  return !share.isFinished && !share.isStopRequested;
+}
+
 function selectActiveShares(state: SharingRootState): Share[] {
   return selectIsSignedIn(state)
-    ? selectShares(state).filter(share => !share.isStopRequested)
+    ? selectShares(state).filter(needsPublishing)
     : [];
 }
 
@@ -108,8 +115,5 @@ export function selectSharingExpiryMs(state: SharingRootState): number | null {
 
 /** True while a share cannot continue until the user signs in again. */
 export function selectIsSharingPaused(state: SharingRootState): boolean {
-  return (
-    !selectIsSignedIn(state) &&
-    selectShares(state).some(share => !share.isStopRequested)
-  );
+  return !selectIsSignedIn(state) && selectShares(state).some(needsPublishing);
 }

@@ -63,6 +63,26 @@ describe('when the match ends', () => {
     expect((await backend.getView(code)).state.status).toBe('abandoned');
   });
 
+  it('deletes the session on a stop after the undo window', async () => {
+    await runtime.sendFromWatch(endedMatch);
+    await advanceRuntimeTime(runtime, 60_000);
+
+    await requestStop();
+
+    expect(await backend.getView(code)).toBeNull();
+  });
+
+  it('publishes a reopening that arrives after the undo window', async () => {
+    await runtime.sendFromWatch(endedMatch);
+    await advanceRuntimeTime(runtime, 60_000);
+
+    await runtime.sendFromWatch(
+      undoLastAction(endedMatch, endedMatch.changedAtMs),
+    );
+
+    expect((await backend.getView(code)).state.status).toBe('in_progress');
+  });
+
   it('keeps sharing a match that is reopened', async () => {
     await runtime.sendFromWatch(endedMatch);
     await advanceRuntimeTime(runtime, 30_000);

@@ -60,6 +60,7 @@ it.each([
             status: 'in_progress',
             publishedAtMs: 1773478890000,
           },
+          isFinished: false,
           isStopRequested: true,
           isRetrying: true,
         },

@@ -1,7 +1,7 @@
 export const sharing = {
   title: 'Share with spectators',
   status: 'Sharing',
-  untilMatchEnds: 'Until the match ends',
+  lifetime: 'Link works for 12 hours',
   matchEnded: 'Match ended',
   starting: 'Creating your link…',
   qrCode: 'QR code of the link',
@@ -36,6 +36,12 @@ export const sharing = {
     pendingMessage:
       'No more points are sent. The link stops working as soon as the connection is back.',
     action: 'Share again',
+  },
+  result: {
+    title: 'Still shared',
+    message: 'Spectators see this result until the link expires.',
+    stoppingTitle: 'Stopping…',
+    stoppingMessage: 'The link stops working once you’re online and signed in.',
   },
   noMatch: {
     title: 'No match in play',

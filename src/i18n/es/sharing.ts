@@ -3,7 +3,7 @@ import type {sharing as english} from '../en/sharing';
 export const sharing: typeof english = {
   title: 'Compartir en directo',
   status: 'Compartiendo',
-  untilMatchEnds: 'Hasta el final',
+  lifetime: 'Dura 12 horas',
   matchEnded: 'Terminado',
   starting: 'Creando tu enlace…',
   qrCode: 'Código QR del enlace',
@@ -37,6 +37,13 @@ export const sharing: typeof english = {
     pendingMessage:
       'Ya no se envían puntos. El enlace dejará de funcionar en cuanto vuelva la conexión.',
     action: 'Volver a compartir',
+  },
+  result: {
+    title: 'Sigue compartido',
+    message: 'Este resultado se ve hasta que caduque el enlace.',
+    stoppingTitle: 'Dejando de compartir…',
+    stoppingMessage:
+      'El enlace dejará de funcionar cuando tengas conexión y la sesión iniciada.',
   },
   noMatch: {
     title: 'No hay partido en juego',

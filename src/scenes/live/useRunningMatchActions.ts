@@ -5,10 +5,20 @@ import {
   selectIsSpokenScoreEnabled,
   spokenScoreToggled,
 } from '../../features/settings/settingsSlice';
-import {selectIsMatchShared} from '../../features/spectator/sharingSlice';
+import {
+  selectIsMatchShared,
+  selectMatchShare,
+} from '../../features/spectator/sharingSlice';
 import {useAppDispatch, useAppSelector} from '../../features/store/hooks';
+import type {RootState} from '../../features/store/rootReducer';
 import {useTranslator} from '../../i18n/TranslatorContext';
 import {useAppNavigation} from '../../navigation/routes';
+
+const SHARE_BUTTONS = {
+  notShared: {icon: 'broadcast', labelKey: 'live.share'},
+  shared: {icon: 'broadcast', labelKey: 'live.showShareCode'},
+  retrying: {icon: 'cloud-off-outline', labelKey: 'sharing.retrying.title'},
+} as const;
 
 interface RunningMatchActions {
   bigScoreAction: ButtonAction;
@@ -24,7 +34,8 @@ export function useRunningMatchActions({
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const isSpoken = useAppSelector(selectIsSpokenScoreEnabled);
-  const isShared = useAppSelector(state => selectIsMatchShared(state, id));
+  const shareButton =
+    SHARE_BUTTONS[useAppSelector(state => selectShareStatus(state, id))];
 
   return {
     bigScoreAction: {
@@ -38,9 +49,19 @@ export function useRunningMatchActions({
       onPress: () => dispatch(spokenScoreToggled(!isSpoken)),
     },
     shareMatchAction: {
-      icon: 'broadcast',
-      label: translate(isShared ? 'live.showShareCode' : 'live.share'),
+      icon: shareButton.icon,
+      label: translate(shareButton.labelKey),
       onPress: () => navigation.navigate('ShareMatch', {source}),
     },
   };
+}
+
+function selectShareStatus(
+  state: RootState,
+  matchId: string,
+): keyof typeof SHARE_BUTTONS {
+  if (!selectIsMatchShared(state, matchId)) {
+    return 'notShared';
+  }
+  return selectMatchShare(state, matchId)?.isRetrying ? 'retrying' : 'shared';
 }

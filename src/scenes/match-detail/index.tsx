@@ -11,6 +11,7 @@ import {GamesCard} from './GamesCard';
 import {MomentumCard} from './MomentumCard';
 import {NotesCard} from './NotesCard';
 import {ResultCard} from './ResultCard';
+import {SharedResultBanner} from './SharedResultBanner';
 import {StatisticsCard} from './StatisticsCard';
 import {useMatchDetailViewModel} from './useMatchDetailViewModel';
 
@@ -48,6 +49,7 @@ export function MatchDetailScene({
       }
       footer={<ShareResultButton match={match} />}>
       <ResultCard match={match} />
+      <SharedResultBanner matchId={match.id} />
       <MomentumCard match={match} />
       <StatisticsCard match={match} />
       <GamesCard match={match} />

@@ -37,9 +37,7 @@ export function InvitationCard({
       <View style={styles.cardHeader}>
         <Tag tone="accent" label={translate('sharing.status')} />
         <Text preset="label" color="textSecondary">
-          {translate(
-            hasMatchEnded ? 'sharing.matchEnded' : 'sharing.untilMatchEnds',
-          )}
+          {translate(hasMatchEnded ? 'sharing.matchEnded' : 'sharing.lifetime')}
         </Text>
       </View>
       <View

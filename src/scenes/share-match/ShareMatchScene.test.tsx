@@ -1,8 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {REOPEN_WINDOW_MS} from '@wristpoint/domain';
 import {
   createTestMatchId,
   createTestRecord,
   playTestMatch,
+  STRAIGHT_SETS_WIN_POINTS,
   TEST_STARTED_AT_MS,
 } from '@wristpoint/domain/testing';
 
@@ -46,6 +48,30 @@ async function renderSharingApp(match = playTestMatch('A')) {
   const [share] = selectShares(app.runtime.store.getState());
   return {app, share};
 }
+
+it('stops the link of a finished match from its details', async () => {
+  const {app, share} = await renderSharingApp();
+  await app.pressButton('Back');
+  await app.sendFromWatch(playTestMatch(STRAIGHT_SETS_WIN_POINTS));
+  await app.advanceTime(REOPEN_WINDOW_MS);
+
+  await app.pressButton('Match details');
+  await app.pressButton('Stop');
+
+  expect(await backend.getView(share.code)).toBeNull();
+});
+
+it('shows on Live that a point has not reached the spectators', async () => {
+  const {app} = await renderSharingApp();
+  await app.pressButton('Back');
+  app.services.networkMonitor.setOnline(false);
+
+  await app.sendFromWatch(playTestMatch('AA'));
+
+  expect(
+    screen.getByRole('button', {name: 'Can’t reach spectators'}),
+  ).toBeVisible();
+});
 
 describe('starting', () => {
   it('continues by itself after Premium and sign-in', async () => {
