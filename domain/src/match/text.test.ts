@@ -12,6 +12,7 @@ describe('normalizeLine', () => {
     ['collapses repeated spaces', 'Ana   Ruiz', 'Ana Ruiz'],
     ['replaces line ends and tabs', 'Ana\r\n\tRuiz', 'Ana Ruiz'],
     ['replaces a no-break space', 'Ana\u00a0Ruiz', 'Ana Ruiz'],
+    ['replaces a zero-width space', 'Ana\u200bRuiz', 'Ana Ruiz'],
     ['replaces a control character', 'Ana\u0000Ruiz', 'Ana Ruiz'],
     ['composes a decomposed accent', 'Luci\u0301a', 'Luc\u00eda'],
     ['keeps the joiner of an emoji sequence', '👩\u200d🦰', '👩\u200d🦰'],

@@ -10,7 +10,7 @@ export function truncateCodePoints(text: string, maxLength: number): string {
 export function normalizeLine(text: string): string {
   return text
     .normalize('NFC')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(/[\s\p{Cc}\u200b]+/gu, ' ')
     .trim();
 }
 

@@ -60,8 +60,8 @@ describe('signInResponseSchema', () => {
 });
 
 describe('entitlementRequestSchema', () => {
-  it('accepts a token of 4,096 characters', () => {
-    const request = {purchaseToken: 'abc.AO-J1_'.padEnd(4096, 'x')};
+  it('accepts a token of 2,048 characters', () => {
+    const request = {purchaseToken: 'abc.AO-J1_'.padEnd(2048, 'x')};
 
     expect(entitlementRequestSchema.parse(request)).toEqual(request);
   });
@@ -70,7 +70,7 @@ describe('entitlementRequestSchema', () => {
     ['an empty token', ''],
     ['a token with a space', 'abc def'],
     ['a token with a non-ASCII character', 'abcñ'],
-    ['a token of 4,097 characters', 'x'.repeat(4097)],
+    ['a token of 2,049 characters', 'x'.repeat(2049)],
   ])('rejects %s', (_description, purchaseToken) => {
     expect(entitlementRequestSchema.safeParse({purchaseToken}).success).toBe(
       false,

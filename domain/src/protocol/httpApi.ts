@@ -15,7 +15,8 @@ export const SIGN_IN_CODE_LENGTH = 6;
 export const PUBLISH_INTERVAL_MS = 1000;
 
 const MAX_EMAIL_LENGTH = 254;
-const MAX_PURCHASE_TOKEN_LENGTH = 4096;
+/** Fits a PostgreSQL index entry. */
+const MAX_PURCHASE_TOKEN_LENGTH = 2048;
 
 export const API_ERROR_CODES = [
   'invalid_request',

@@ -9,6 +9,7 @@ describe('normalizeSpectatorCode', () => {
     ['lower case', 'k7m2qx'],
     ['spaces and a line end', ' K7M 2QX\r\n'],
     ['a hyphen', 'K7M-2QX'],
+    ['a trailing full stop', 'K7M2QX.'],
     ['an en dash', 'K7M\u20132QX'],
     ['invisible format characters', '\u200eK7M\u200b2QX'],
     ['a link', 'https://example.com/s/K7M2QX'],

@@ -4,8 +4,8 @@ export const SPECTATOR_CODE_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ23456789';
 const CODE_PATTERN = /^[A-Z2-9]{6}$/;
 const LINK_PATTERN = /\/s\/([a-z0-9-]+)/i;
 
-/** Spaces, dashes, and the invisible format characters that pasted text can contain. */
-const SEPARATOR_PATTERN = /[\s\p{Pd}\p{Cf}]/gu;
+/** Spaces, punctuation, and the invisible format characters that pasted text can contain. */
+const SEPARATOR_PATTERN = /[\s\p{P}\p{Cf}]/gu;
 
 /** Converts a typed code or a pasted link to code form. The result may still be invalid. */
 export function normalizeSpectatorCode(input: string): string {
