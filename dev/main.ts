@@ -24,7 +24,9 @@ async function startServers(): Promise<void> {
       `Cannot start the backend on BACKEND_PORT=${backendPort}: ${error.message}`,
     );
   });
-  process.once('SIGINT', () => backend.close().finally(() => process.exit()));
+  process.once('SIGINT', () =>
+    backend.stopBackend().finally(() => process.exit()),
+  );
 
   await startPreviewServer({
     port: previewPort,

@@ -10,7 +10,7 @@ beforeEach(async () => {
   backend = await startDevBackend({port: 0});
 });
 
-afterEach(() => backend.close());
+afterEach(() => backend.stopBackend());
 
 async function shareMatch() {
   const client = request.agent(backend.url);

@@ -22,7 +22,7 @@ interface DevBackendOptions {
 
 export interface DevBackend {
   url: string;
-  close(): Promise<void>;
+  stopBackend(): Promise<void>;
 }
 
 /** Runs the real routes on loopback, with stand-ins for SMTP and Google Play. */
@@ -63,7 +63,7 @@ export async function startDevBackend({
 
   return {
     url: httpServer.url,
-    async close() {
+    async stopBackend() {
       app.stopStreamsAndTimers();
       await httpServer.closeServer();
       await dataStore.closeConnections();

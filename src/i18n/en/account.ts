@@ -44,7 +44,7 @@ export const account = {
     title: 'Delete your cloud data?',
     message:
       'This deletes your account for good, and every link you’ve shared stops working. Your matches and Premium stay on this phone.',
-    done: 'Your cloud data is deleted',
+    done: 'Cloud data deleted',
     failed: 'Couldn’t delete your cloud data. %{hint}',
     signInFirst: 'Nothing was deleted. Sign in, then try again.',
   },

@@ -4,7 +4,7 @@ export const history = {
   allSports: 'All',
   won: {one: '%{count} won', other: '%{count} won'},
   lost: {one: '%{count} lost', other: '%{count} lost'},
-  loadFailed: 'Your matches could not be loaded. They are still on this phone.',
+  loadFailed: 'Couldn’t load your matches. They are still on this phone.',
   startMatch: 'Start a match',
   search: {
     open: 'Search matches',

@@ -1,6 +1,6 @@
 export const matchDetail = {
   title: 'Match',
-  loadFailed: 'This match could not be loaded. It is still on this phone.',
+  loadFailed: 'Couldn’t load this match. It is still on this phone.',
   momentum: {
     title: 'Momentum',
     caption: 'Lead in points',
@@ -30,7 +30,7 @@ export const matchDetail = {
     sides: {A: 'Side 1', B: 'Side 2'},
     notesPlaceholder: 'What worked, and what to practise',
     saved: 'Changes saved',
-    saveFailed: 'Your changes could not be saved. Try again.',
+    saveFailed: 'Couldn’t save your changes. Try again.',
   },
   discard: {
     title: 'Discard your changes?',
@@ -43,8 +43,8 @@ export const matchDetail = {
     title: 'Delete this match?',
     message: 'It will be removed from your history, your stats and the widget.',
     done: 'Match deleted',
-    failed: 'The match could not be deleted. Try again.',
-    undoFailed: 'The match could not be restored.',
+    failed: 'Couldn’t delete the match. Try again.',
+    undoFailed: 'Couldn’t restore the match.',
   },
   unavailable: {
     hidden: {
@@ -70,7 +70,7 @@ export const matchDetail = {
   },
   share: {
     action: 'Share result',
-    failed: 'The result could not be shared. Try again.',
+    failed: 'Couldn’t share the result. Try again.',
     sides: '%{sideAName} vs %{sideBName}',
     winner: 'Winner: %{name}',
     signature: 'Scored with Wristpoint',

@@ -1,6 +1,5 @@
 export const stats = {
-  loadFailed:
-    'Your stats could not be loaded. Your matches are still on this phone.',
+  loadFailed: 'Couldn’t load your stats. Your matches are still on this phone.',
   period: {
     title: 'Period',
     selected: 'Period: %{period}',

@@ -98,7 +98,7 @@ it('keeps the typed text when the save fails', async () => {
   await app.pressButton('Save');
 
   expect(
-    screen.getByText('Your changes could not be saved. Try again.'),
+    screen.getByText('Couldn’t save your changes. Try again.'),
   ).toBeVisible();
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Windy');
 });

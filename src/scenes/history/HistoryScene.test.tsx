@@ -65,7 +65,7 @@ it('shows an error when the query fails', async () => {
 
   await app.openTab('History');
 
-  expect(screen.getByText(/Your matches could not be loaded/)).toBeVisible();
+  expect(screen.getByText(/Couldn’t load your matches/)).toBeVisible();
 });
 
 it('loads the matches on Retry', async () => {

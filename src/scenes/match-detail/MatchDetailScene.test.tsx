@@ -123,7 +123,7 @@ describe('deletion', () => {
     await deleteMatch(app);
 
     expect(
-      screen.getByText('The match could not be deleted. Try again.'),
+      screen.getByText('Couldn’t delete the match. Try again.'),
     ).toBeVisible();
   });
 });

@@ -17,7 +17,7 @@ export function setUpTestBackend() {
     backend = await startDevBackend({port: 0});
     client.defaults.baseURL = backend.url;
   });
-  afterEach(() => backend.close());
+  afterEach(() => backend.stopBackend());
 
   return {
     connectServices: (services: FakeServices) =>

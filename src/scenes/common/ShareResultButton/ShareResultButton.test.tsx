@@ -41,7 +41,7 @@ it('shows a failure of the share sheet', async () => {
   await app.pressButton('Share result');
 
   expect(
-    screen.getByText('The result could not be shared. Try again.'),
+    screen.getByText('Couldn’t share the result. Try again.'),
   ).toBeVisible();
 });
 

@@ -43,7 +43,7 @@ it('sends no request when the deletion is cancelled', async () => {
 it('is signed out after deleting the cloud data', async () => {
   await confirmDeletion();
 
-  await findResponseText('Your cloud data is deleted');
+  await findResponseText('Cloud data deleted');
   expect(screen.getByRole('button', {name: 'Sign in'})).toBeVisible();
 });
 
