@@ -1,4 +1,4 @@
-import type {Locator, Page} from '@playwright/test';
+import {expect, type Locator, type Page} from '@playwright/test';
 
 import type {SampleMatch} from '../../dev/scenarios/sampleMatch';
 import {formatLaunchQuery, type LaunchParameters, Phone} from './phone';
@@ -32,6 +32,8 @@ export async function openWatchMatch(
   const preview = await openPreview(page);
   await preview.phone.startWatchMatch(sample);
   await preview.watch.tapRows('Resume');
+  // A scoreboard that has just opened ignores input.
+  await expect(preview.watch.getHalf('A')).toBeEnabled();
   return preview;
 }
 
