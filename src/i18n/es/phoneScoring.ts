@@ -24,7 +24,7 @@ export const phoneScoring: typeof english = {
         other: '%{name} sacan desde la izquierda',
       },
     },
-    short: {right: 'Saque desde la derecha', left: 'Saque desde la izquierda'},
+    short: {right: 'Saque: derecha', left: 'Saque: izquierda'},
     receiverChoice: 'El resto elige lado',
   },
   menu: {
