@@ -5,7 +5,10 @@ import {useSnackbar} from '../../components/Snackbar';
 import {selectIsSignedIn} from '../../features/account/accountSlice';
 import {selectLatestMatch} from '../../features/matches/latestMatchesSlice';
 import {selectAccessRules} from '../../features/premium/accessRules';
-import {selectShares, type Share} from '../../features/spectator/sharingSlice';
+import {
+  selectMatchShare,
+  type Share,
+} from '../../features/spectator/sharingSlice';
 import {startSharing} from '../../features/spectator/startSharing';
 import {useAppDispatch, useAppSelector} from '../../features/store/hooks';
 import {useTranslator} from '../../i18n/TranslatorContext';
@@ -35,8 +38,8 @@ export function useShareMatchViewModel(
   const dispatch = useAppDispatch();
   const showSnackbar = useSnackbar();
   const match = useAppSelector(state => selectLatestMatch(state, source));
-  const share = useAppSelector(selectShares).find(
-    ({matchId}) => matchId === match?.id,
+  const share = useAppSelector(state =>
+    match === null ? undefined : selectMatchShare(state, match.id),
   );
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const {canShareWithSpectators} = useAppSelector(selectAccessRules);
